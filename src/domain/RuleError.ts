@@ -1,0 +1,14 @@
+/** Each code has a user message under `errors.rules` in the translations. */
+export type RuleErrorCode = 'dailyLimit' | 'futureTime' | 'dayOutOfRange' | 'invalidInput';
+
+/** A write that a product rule refuses. Nothing was stored. */
+export class RuleError extends Error {
+  override readonly name = 'RuleError';
+
+  constructor(
+    readonly code: RuleErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
