@@ -1,0 +1,71 @@
+/** Reads entries by id or by day range. Each query uses an index. */
+import type { Cigarette, Craving, DayKey, DayRange, EntrySet } from '../../domain/model';
+import type { SqlDatabase, SqlValue } from './SqlDatabase';
+import type { StoredRow } from './storedState';
+
+async function selectCigarettes(
+  database: SqlDatabase,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<Cigarette[]> {
+  const rows = await database.selectRows<StoredRow<Cigarette>>(
+    `SELECT *, (
+       SELECT json_group_array(triggerId) FROM cigaretteTriggers WHERE cigaretteId = cigarettes.id
+     ) AS triggerIds
+     FROM cigarettes ${clauses}`,
+    parameters,
+  );
+  return rows.map((row) => ({ ...row, triggerIds: JSON.parse(row.triggerIds) as string[] }));
+}
+
+export async function selectCigarette(
+  database: SqlDatabase,
+  cigaretteId: string,
+): Promise<Cigarette | undefined> {
+  const [cigarette] = await selectCigarettes(database, 'WHERE id = ?', [cigaretteId]);
+  return cigarette;
+}
+
+/** The latest cigarette smoked no later than `timestamp`. */
+export async function selectLastCigarette(
+  database: SqlDatabase,
+  timestamp: number,
+): Promise<Cigarette | undefined> {
+  const clauses = 'WHERE smokedAt <= ? ORDER BY smokedAt DESC LIMIT 1';
+  const [cigarette] = await selectCigarettes(database, clauses, [timestamp]);
+  return cigarette;
+}
+
+/** Every entry of `range`, each list in chronological order. */
+export async function selectEntries(database: SqlDatabase, range: DayRange): Promise<EntrySet> {
+  const rangeClause = 'WHERE dayKey BETWEEN ? AND ?';
+  const bounds = [range.startDay, range.endDay];
+  const smokeFreeRows = await database.selectRows<{ dayKey: DayKey }>(
+    `SELECT dayKey FROM smokeFreeDays ${rangeClause} ORDER BY dayKey`,
+    bounds,
+  );
+  return {
+    cigarettes: await selectCigarettes(
+      database,
+      `${rangeClause} ORDER BY dayKey, smokedAt, id`,
+      bounds,
+    ),
+    cravings: await database.selectRows<Craving>(
+      `SELECT * FROM cravings ${rangeClause} ORDER BY dayKey, startedAt, id`,
+      bounds,
+    ),
+    smokeFreeDays: smokeFreeRows.map(({ dayKey }) => dayKey),
+  };
+}
+
+/** The earliest day that has a row; null when nothing is logged. */
+export async function selectFirstEntryDay(database: SqlDatabase): Promise<DayKey | null> {
+  const [row] = await database.selectRows<{ dayKey: DayKey | null }>(
+    `SELECT min(dayKey) AS dayKey FROM (
+       SELECT min(dayKey) AS dayKey FROM cigarettes
+       UNION ALL SELECT min(dayKey) FROM cravings
+       UNION ALL SELECT min(dayKey) FROM smokeFreeDays
+     )`,
+  );
+  return row?.dayKey ?? null;
+}

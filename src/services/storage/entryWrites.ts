@@ -1,0 +1,108 @@
+/** Writes entries. Call these inside a transaction. */
+import { listIncreasedDays, type EntryChange } from '../../domain/entryChange';
+import { MAX_CIGARETTES_PER_DAY } from '../../domain/limits';
+import type { Cigarette, Craving, DayKey, EntrySet } from '../../domain/model';
+import { RuleError } from '../../domain/RuleError';
+import type { SqlDatabase } from './SqlDatabase';
+import { deleteRows, insertRows } from './statements';
+
+function listIds(entries: { id: string }[] = []): string[] {
+  return entries.map(({ id }) => id);
+}
+
+/** Inserts `entries` as they are. Only `applyEntryChange` enforces the rules of the log. */
+export async function insertEntries(
+  database: SqlDatabase,
+  { cigarettes = [], cravings = [], smokeFreeDays = [] }: Partial<EntrySet>,
+): Promise<void> {
+  const tags = cigarettes.flatMap(({ id, triggerIds }) =>
+    triggerIds.map((triggerId) => ({ cigaretteId: id, triggerId })),
+  );
+  const smokeFreeRows = smokeFreeDays.map((dayKey) => ({ dayKey }));
+  await insertRows(database, 'cigarettes', cigarettes);
+  await insertRows(database, 'cigaretteTriggers', tags);
+  await insertRows(database, 'cravings', cravings);
+  await insertRows(database, 'smokeFreeDays', smokeFreeRows);
+}
+
+async function deleteEntries(database: SqlDatabase, entries: Partial<EntrySet>): Promise<void> {
+  await deleteRows(database, 'cravings', 'id', listIds(entries.cravings));
+  await deleteRows(database, 'cigarettes', 'id', listIds(entries.cigarettes));
+  await deleteRows(database, 'smokeFreeDays', 'dayKey', entries.smokeFreeDays ?? []);
+}
+
+async function selectLinkedCravings(
+  database: SqlDatabase,
+  cigarettes: Cigarette[] = [],
+): Promise<Craving[]> {
+  if (cigarettes.length === 0) {
+    return [];
+  }
+  return database.selectRows<Craving>(
+    'SELECT * FROM cravings WHERE cigaretteId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(listIds(cigarettes))],
+  );
+}
+
+async function selectSmokeFreeDays(database: SqlDatabase, dayKeys: DayKey[]): Promise<DayKey[]> {
+  const rows = await database.selectRows<{ dayKey: DayKey }>(
+    'SELECT dayKey FROM smokeFreeDays WHERE dayKey IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(dayKeys)],
+  );
+  return rows.map(({ dayKey }) => dayKey);
+}
+
+/**
+ * Adds the consequences of `change`: a day that gains a cigarette loses its smoke-free row, and a
+ * craving loses its link to a removed cigarette.
+ */
+async function expandEntryChange(
+  database: SqlDatabase,
+  change: EntryChange,
+): Promise<Required<EntryChange>> {
+  const { removed = {}, added = {} } = change;
+  const removedCravingIds = new Set(listIds(removed.cravings));
+  const linkedCravings = (await selectLinkedCravings(database, removed.cigarettes)).filter(
+    ({ id }) => !removedCravingIds.has(id),
+  );
+  const updatedCravings = linkedCravings.map((craving) => {
+    const isCigaretteKept = added.cigarettes?.some(({ id }) => id === craving.cigaretteId);
+    return isCigaretteKept ? craving : { ...craving, cigaretteId: null };
+  });
+  const smokeFreeDays = await selectSmokeFreeDays(database, listIncreasedDays(change));
+  return {
+    removed: {
+      ...removed,
+      cravings: [...(removed.cravings ?? []), ...linkedCravings],
+      smokeFreeDays: [...new Set([...(removed.smokeFreeDays ?? []), ...smokeFreeDays])],
+    },
+    added: { ...added, cravings: [...(added.cravings ?? []), ...updatedCravings] },
+  };
+}
+
+async function assertDailyLimit(database: SqlDatabase, dayKeys: DayKey[]): Promise<void> {
+  const [fullDay] = await database.selectRows<{ dayKey: DayKey; count: number }>(
+    `SELECT dayKey, count(*) AS count FROM cigarettes
+     WHERE dayKey IN (SELECT value FROM json_each(?)) GROUP BY dayKey HAVING count > ?`,
+    [JSON.stringify(dayKeys), MAX_CIGARETTES_PER_DAY],
+  );
+  if (fullDay) {
+    const message = `Day ${fullDay.dayKey} would have ${fullDay.count} cigarettes`;
+    throw new RuleError('dailyLimit', `${message}; the limit is ${MAX_CIGARETTES_PER_DAY}`);
+  }
+}
+
+/**
+ * Applies `change` and returns it with its consequences, so that its inverse restores every row.
+ * Throws a `RuleError` when a day would exceed the daily limit.
+ */
+export async function applyEntryChange(
+  database: SqlDatabase,
+  change: EntryChange,
+): Promise<EntryChange> {
+  const expandedChange = await expandEntryChange(database, change);
+  await deleteEntries(database, expandedChange.removed);
+  await insertEntries(database, expandedChange.added);
+  await assertDailyLimit(database, listIncreasedDays(change));
+  return expandedChange;
+}
