@@ -1,0 +1,3 @@
+import type { coping as english } from '../en/coping';
+
+export const coping: typeof english = {};
