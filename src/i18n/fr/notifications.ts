@@ -1,3 +1,82 @@
 import type { notifications as english } from '../en/notifications';
 
-export const notifications: typeof english = {};
+const encouragementLines: [string, ...string[]] = [
+  'Les petits pas comptent. Un seul suffit pour aujourd’hui.',
+  'Une envie passe en quelques minutes. Vous pouvez la laisser filer.',
+  'Inspirez sur quatre temps, expirez sur six. C’est toujours à votre portée.',
+  'Vous avez choisi de changer, et ce choix tient toujours.',
+  'Une journée difficile n’efface pas les précédentes.',
+  'Un verre d’eau, quelques pas, et les cinq minutes qui suivent sont déjà différentes.',
+  'Ce n’est pas une course. Le bon rythme, c’est le vôtre.',
+  'Repensez à ce qui vous a donné envie de changer. Cette raison vaut toujours.',
+  'Chaque fois que vous tenez bon, vous découvrez que c’est possible.',
+  'Parlez-vous comme vous parleriez à un proche qui fait le même chemin.',
+  'Et si vous preniez votre café ailleurs ? Changer de décor bouscule les habitudes.',
+  'Repérer ce qui déclenche une envie, c’est déjà avancer.',
+  'Besoin d’occuper vos mains ? Un stylo, un porte-clés ou une tasse chaude feront l’affaire.',
+  'Dites à une personne de confiance où vous en êtes. À deux, c’est plus léger.',
+  'Vos pauses restent à vous. Prenez-en une, juste pour l’air frais.',
+  'Peu importe comment s’est passée la veille : aujourd’hui est une page blanche.',
+  'Ce que vous économisez est à vous. Qu’est-ce qui vous ferait plaisir ?',
+  'Relâchez les épaules, desserrez la mâchoire, le temps de trois respirations.',
+  'Après le repas, quittez la table sans attendre. Une nouvelle habitude tient à peu de chose.',
+  'On avance rarement en ligne droite, mais on avance.',
+  'Une envie est une sensation, pas un ordre.',
+  'Une sortie en vue ? Décidez dès maintenant quoi faire si l’envie s’invite.',
+  'Lancez une chanson que vous aimez. Elle dure à peu près le temps d’une envie.',
+  'Un suivi sincère vaut mieux qu’un suivi parfait.',
+  'Changer une habitude demande des efforts. Les vôtres méritent d’être salués.',
+  'Un moment d’ennui ? Écrivez à quelqu’un dont vous aimeriez des nouvelles.',
+  'Inutile de penser à « pour toujours ». L’heure qui vient suffit.',
+  'Repensez à un moment que vous avez bien géré ces derniers temps. Le mérite vous revient.',
+  'Quand la pression monte, accordez-vous deux minutes à l’écart. Le reste attendra.',
+  'Vous avez le droit de trouver cela difficile, et d’en tirer de la fierté.',
+];
+
+export const notifications: typeof english = {
+  title: 'Notifications',
+  allOff: 'Tout désactiver',
+  allOffHint: 'Vos choix sont conservés pour plus tard.',
+  families: {
+    setup: { name: 'Rappels de programme', description: 'Quand votre programme est terminé' },
+    feedback: { name: 'Point sur vos efforts', description: 'Votre semaine en chiffres' },
+    encouragement: { name: 'Encouragements', description: 'Un mot bienveillant' },
+  },
+  time: 'Heure',
+  timeLabel: '{{family}}, heure',
+  frequencyLabel: '{{family}}, fréquence',
+  frequencies: { daily: 'Chaque jour', every2days: 'Un jour sur 2', weekly: 'Chaque semaine' },
+  nextDelivery: 'Prochaine : {{day}}',
+  localOnly: 'Les notifications sont préparées sur votre téléphone. Rien ne passe par un serveur.',
+  blocked: {
+    title: 'Les notifications sont bloquées',
+    body: 'Autorisez-les pour Calando dans les réglages de votre téléphone.',
+    openSettings: 'Ouvrir les réglages',
+  },
+  scheduleFailed: 'Votre téléphone n’a pas pu programmer les notifications. Veuillez réessayer.',
+  remindLater: {
+    action: 'Me le rappeler plus tard',
+    scheduled: 'Nous vous le rappellerons demain à {{time}}.',
+    blocked:
+      'Les notifications sont bloquées : il n’y aura pas de rappel. Revenez quand vous voulez.',
+  },
+  messages: {
+    onboardingUnfinished: {
+      title: 'Quand vous voulez',
+      body: 'Une minute suffit pour créer votre programme.',
+    },
+    planEnded: {
+      title: 'Votre programme est terminé',
+      body: 'Gardez votre objectif actuel ou lancez un nouveau programme. À vous de choisir.',
+    },
+    feedback: {
+      resisted_one: '{{count}} envie surmontée cette semaine',
+      resisted_other: '{{count}} envies surmontées cette semaine',
+      withinQuota_one: 'Objectif tenu {{count}} jour au cours de la semaine écoulée.',
+      withinQuota_other: 'Objectif tenu {{count}} jours au cours de la semaine écoulée.',
+      neutralTitle: 'Votre semaine en un coup d’œil',
+      neutralBody: 'Prenez un instant pour revenir sur ces sept derniers jours.',
+    },
+    encouragement: { title: 'Un mot pour vous', lines: encouragementLines },
+  },
+};

@@ -1,0 +1,163 @@
+import type { DayCounts } from '../../src/domain/daySummary';
+import type { NotificationFamily, NotificationSetting, Plan } from '../../src/domain/model';
+import {
+  planNotifications,
+  planOnboardingReminder,
+  type ScheduleInput,
+} from '../../src/domain/notificationSchedule';
+
+/** Ends on 2027-02-26. Its quota is 13 or 14 in the week before `NOW`. */
+const PLAN: Plan = {
+  id: 'plan',
+  startDate: '2027-01-01',
+  baselinePerDay: 20,
+  targetPerDay: 0,
+  lengthDays: 56,
+  supersededAt: null,
+  isTargetKept: false,
+};
+const NOW = Date.parse('2027-01-26T10:00:00+01:00');
+
+function createSetting(
+  family: NotificationFamily,
+  overrides: Partial<NotificationSetting> = {},
+): NotificationSetting {
+  return {
+    family,
+    enabled: true,
+    time: '15:00',
+    frequency: 'daily',
+    recurrenceStartDay: '2027-01-26',
+    scheduledIds: [],
+    ...overrides,
+  };
+}
+
+function createCounts(dayKey: string, smokedCount: number, resistedCount = 0): DayCounts {
+  return { dayKey, smokedCount, resistedCount, smokedCravingCount: 0, hasSmokeFreeRow: false };
+}
+
+function planFor(settings: NotificationSetting[], overrides: Partial<ScheduleInput> = {}) {
+  return planNotifications({
+    notificationSettings: settings,
+    areNotificationsOff: false,
+    plans: [PLAN],
+    pauses: [],
+    savingsPeriods: [],
+    dayCounts: [],
+    now: NOW,
+    timeZone: 'Europe/Paris',
+    ...overrides,
+  });
+}
+
+function listDeliveryDays(setting: NotificationSetting, overrides?: Partial<ScheduleInput>) {
+  return planFor([setting], overrides).map(({ deliveryDay }) => deliveryDay);
+}
+
+describe('the pending set', () => {
+  const dailySettings = [
+    createSetting('setup'),
+    createSetting('feedback'),
+    createSetting('encouragement', { time: '09:00' }),
+  ];
+
+  it('shares 30 notifications between three daily families', () => {
+    const families = planFor(dailySettings).map(({ family }) => family);
+    expect(families).toHaveLength(30);
+    expect(families.filter((family) => family === 'setup')).toHaveLength(3);
+    expect(families.filter((family) => family === 'feedback')).toHaveLength(14);
+    expect(families.filter((family) => family === 'encouragement')).toHaveLength(13);
+  });
+
+  it('is empty with "All off"', () => {
+    expect(planFor(dailySettings, { areNotificationsOff: true })).toEqual([]);
+  });
+
+  it('has nothing from a disabled family', () => {
+    expect(planFor([createSetting('feedback', { enabled: false })])).toEqual([]);
+  });
+
+  it('keeps the days of "every 2 days" when planned a day later', () => {
+    const setting = createSetting('encouragement', { frequency: 'every2days' });
+    const days = listDeliveryDays(setting, { now: Date.parse('2027-01-27T10:00:00+01:00') });
+    expect(days.slice(0, 2)).toEqual(['2027-01-28', '2027-01-30']);
+  });
+
+  it('delivers at 15:00 in the current time zone', () => {
+    const [first] = planFor([createSetting('feedback')], { timeZone: 'America/Toronto' });
+    expect(first?.deliverAt).toBe(Date.parse('2027-01-26T15:00:00-05:00'));
+  });
+});
+
+describe('setup reminders', () => {
+  const setting = createSetting('setup', { frequency: 'weekly' });
+
+  it('start on the day that the plan ends', () => {
+    expect(listDeliveryDays(setting)).toEqual(['2027-02-26', '2027-03-05', '2027-03-12']);
+  });
+
+  it('move with a pause of the plan', () => {
+    const pauses = [{ startDay: '2027-01-20', dayCount: 7 }];
+    expect(listDeliveryDays(setting, { pauses })[0]).toBe('2027-03-05');
+  });
+
+  it('start on the day of enabling when the plan has already ended', () => {
+    const plans = [{ ...PLAN, lengthDays: 14 }];
+    expect(listDeliveryDays(setting, { plans })[0]).toBe('2027-01-26');
+  });
+
+  it('stop once the user keeps the target', () => {
+    const plans = [{ ...PLAN, lengthDays: 14, isTargetKept: true }];
+    expect(listDeliveryDays(setting, { plans })).toEqual([]);
+  });
+
+  it('come tomorrow after "Remind me later"', () => {
+    expect(planOnboardingReminder('18:00', { now: NOW, timeZone: 'Europe/Paris' })).toMatchObject({
+      reason: 'onboardingUnfinished',
+      deliverAt: Date.parse('2027-01-27T18:00:00+01:00'),
+    });
+  });
+});
+
+describe('feedback', () => {
+  const settings = [createSetting('feedback')];
+
+  it('counts the cravings of the seven days that end on the delivery day', () => {
+    const dayCounts = [createCounts('2027-01-20', 0, 2), createCounts('2027-01-26', 0, 1)];
+    expect(planFor(settings, { dayCounts }).slice(0, 8)).toMatchObject(
+      [3, 1, 1, 1, 1, 1, 1, 0].map((resistedCount) => ({ resistedCount })),
+    );
+  });
+
+  it('counts a day within quota only when it is logged and over by the delivery', () => {
+    const dayCounts = [
+      createCounts('2027-01-24', 5),
+      createCounts('2027-01-25', 19),
+      createCounts('2027-01-26', 5),
+    ];
+    expect(planFor(settings, { dayCounts }).slice(0, 2)).toMatchObject([
+      { withinQuotaDayCount: 1 },
+      { withinQuotaDayCount: 2 },
+    ]);
+  });
+});
+
+describe('encouragement', () => {
+  it('keeps the message of a day across reschedules', () => {
+    const settings = [createSetting('encouragement')];
+    const dayLater = { now: Date.parse('2027-01-27T10:00:00+01:00') };
+    expect(planFor(settings, dayLater)[0]).toEqual(planFor(settings)[1]);
+  });
+
+  it.each(['daily', 'every2days', 'weekly'] as const)(
+    'has consecutive sequence numbers at frequency %s',
+    (frequency) => {
+      const sequenceNumbers = planFor([createSetting('encouragement', { frequency })]).flatMap(
+        (item) => (item.family === 'encouragement' ? [item.sequenceNumber] : []),
+      );
+      expect(new Set(sequenceNumbers).size).toBe(30);
+      expect(Math.max(...sequenceNumbers) - Math.min(...sequenceNumbers)).toBe(29);
+    },
+  );
+});
