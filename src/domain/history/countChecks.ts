@@ -1,0 +1,48 @@
+/** Refuses a count column whose numbers could mean two things. */
+import { HistoryFileError } from './HistoryFileError';
+import type { CigaretteRecord, HistoryRecord } from './historyRows';
+
+/** Two totals for one day could be parts to add, a correction or a row pasted twice. */
+function assertOneTotalPerDay(totals: CigaretteRecord[]): void {
+  const seenKeys = new Set<string>();
+  for (const { dayKey, triggerLabels, rowNumber } of totals) {
+    // One total per trigger is not ambiguous.
+    const key = `${dayKey} ${triggerLabels.join()}`;
+    if (seenKeys.has(key)) {
+      throw new HistoryFileError('duplicateDay', { rowNumber, value: dayKey });
+    }
+    seenKeys.add(key);
+  }
+}
+
+/** True when the counts are 1, 2, 3… within each group of records. */
+function isNumbering(records: CigaretteRecord[], getGroup: (record: CigaretteRecord) => string) {
+  const lastCountByGroup = new Map<string, number>();
+  return records.every((record) => {
+    const expectedCount = (lastCountByGroup.get(getGroup(record)) ?? 0) + 1;
+    lastCountByGroup.set(getGroup(record), expectedCount);
+    return record.count === expectedCount;
+  });
+}
+
+/** Beside a time, 1, 2, 3 could number the cigarettes instead of counting them. */
+function assertNoRunningCount(timedRecords: CigaretteRecord[], countHeader: string): void {
+  const records = [...timedRecords].sort(
+    (left, right) => (left.timestamp ?? 0) - (right.timestamp ?? 0),
+  );
+  const isRunningCount =
+    records.some(({ count }) => count > 1) &&
+    (isNumbering(records, ({ dayKey }) => dayKey) || isNumbering(records, () => 'file'));
+  if (isRunningCount) {
+    throw new HistoryFileError('runningCount', { value: countHeader });
+  }
+}
+
+export function assertUnambiguousCounts(records: HistoryRecord[], countHeader: string): void {
+  const cigaretteRecords = records.filter((record) => record.kind === 'cigarettes');
+  assertOneTotalPerDay(cigaretteRecords.filter(({ timestamp }) => timestamp === null));
+  assertNoRunningCount(
+    cigaretteRecords.filter(({ timestamp }) => timestamp !== null),
+    countHeader,
+  );
+}

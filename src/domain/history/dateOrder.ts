@@ -1,0 +1,57 @@
+/** Decides whether the numeric dates of a file put the day or the month first. */
+import type { DayKey } from '../model';
+import type { DateOrder, ParsedDate } from './dateText';
+import { HistoryFileError } from './HistoryFileError';
+import type { SourceRow } from './historyRows';
+
+export interface DatedRow extends SourceRow {
+  date: ParsedDate;
+}
+
+/** A date of the file and its two readings, to illustrate the question to the user. */
+export interface AmbiguousDate extends Record<DateOrder, DayKey> {
+  text: string;
+}
+
+/** Years vary less than days do, so `26-03-01, 26-03-02` probably starts with the year. */
+function assertYearIsLast(rows: DatedRow[]): void {
+  const shortYearRows = rows.filter(({ date }) => date.yearCandidates);
+  const countDistinct = (index: 0 | 1) =>
+    new Set(shortYearRows.map(({ date }) => date.yearCandidates?.[index])).size;
+  if (countDistinct(1) > countDistinct(0)) {
+    throw new HistoryFileError('ambiguousYear', { value: shortYearRows[0]?.dateText });
+  }
+}
+
+/** The order that a date such as `25/03/2026` proves; null when no row has such a date. */
+export function detectDateOrder(rows: DatedRow[]): DateOrder | null {
+  assertYearIsLast(rows);
+  const dayFirstRow = rows.find(({ date }) => date.dayFirst && !date.monthFirst);
+  const monthFirstRow = rows.find(({ date }) => date.monthFirst && !date.dayFirst);
+  if (dayFirstRow && monthFirstRow) {
+    throw new HistoryFileError('mixedDateOrder', {
+      value: dayFirstRow.dateText,
+      otherValue: monthFirstRow.dateText,
+    });
+  }
+  if (dayFirstRow) {
+    return 'dayFirst';
+  }
+  return monthFirstRow ? 'monthFirst' : null;
+}
+
+export function findAmbiguousDate(rows: DatedRow[]): AmbiguousDate | null {
+  for (const { dateText, date } of rows) {
+    const { dayFirst, monthFirst } = date;
+    if (dayFirst && monthFirst && dayFirst !== monthFirst) {
+      return { text: dateText, dayFirst, monthFirst };
+    }
+  }
+  return null;
+}
+
+/** The order in which a locale writes a numeric date. A year-first locale counts as day-first. */
+export function getLocaleDateOrder(languageTag: string): DateOrder {
+  const formatter = new Intl.DateTimeFormat(languageTag, { timeZone: 'UTC' });
+  return formatter.format(Date.parse('2000-11-22')).startsWith('11') ? 'monthFirst' : 'dayFirst';
+}

@@ -1,0 +1,58 @@
+/** A spreadsheet that the user keeps: one row per day with a count, or one row per cigarette. */
+import { parseCount } from '../cellText';
+import { findColumnIndex, listTriggerIndexes } from '../csvColumns';
+import { getCell, type CsvRow, type CsvTable } from '../csvTable';
+import { HistoryFileError } from '../HistoryFileError';
+import { createCigaretteContent, type SourceFile, type SourceRow } from '../historyRows';
+
+const SUMMARY_PATTERN = /^((grand |sub|sous-)?tota(l|ux)|sum|somme|average|moyenne)/i;
+const TRIGGER_SEPARATOR_PATTERN = /[,;|]/;
+
+export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
+  const dateIndex = findColumnIndex(headers, 'date');
+  const timeIndex = findColumnIndex(headers, 'time');
+  const countIndex = findColumnIndex(headers, 'count');
+  const outcomeIndex = findColumnIndex(headers, 'outcome');
+  const triggerIndexes = listTriggerIndexes(headers);
+  if (countIndex === undefined && outcomeIndex !== undefined) {
+    throw new HistoryFileError('outcomeColumn', { value: headers[outcomeIndex] });
+  }
+
+  function readContent(row: CsvRow): SourceRow['content'] {
+    const countText = countIndex === undefined ? '1' : getCell(row, countIndex);
+    const isSummary = [dateIndex, timeIndex].some((index) =>
+      SUMMARY_PATTERN.test(getCell(row, index)),
+    );
+    if (isSummary || countText === '') {
+      return { kind: 'ignored' };
+    }
+    // An unquoted decimal comma, as in `2026-03-01,2,5`, pushes digits past the last column.
+    const overflowCell = getCell(row, headers.length);
+    if (/^\d+$/.test(overflowCell)) {
+      return { kind: 'unreadable', value: row.cells.join() };
+    }
+    const count = parseCount(countText);
+    const triggerLabels = triggerIndexes.flatMap((index) =>
+      getCell(row, index).split(TRIGGER_SEPARATOR_PATTERN),
+    );
+    return count === null
+      ? { kind: 'unreadable', value: countText }
+      : createCigaretteContent(count, triggerLabels);
+  }
+
+  const sourceRows: SourceRow[] = [];
+  for (const row of rows) {
+    const timeText = timeIndex === undefined ? undefined : getCell(row, timeIndex);
+    // A date that is typed once, or merged over several rows, applies to the times below it.
+    const inheritedDate = timeText ? (sourceRows.at(-1)?.dateText ?? '') : '';
+    const dateText = getCell(row, dateIndex) || inheritedDate;
+    sourceRows.push({ rowNumber: row.rowNumber, dateText, timeText, content: readContent(row) });
+  }
+  const usedIndexes = [dateIndex, timeIndex, countIndex, ...triggerIndexes];
+  return {
+    format: 'spreadsheet',
+    rows: sourceRows,
+    countHeader: countIndex === undefined ? undefined : headers[countIndex],
+    unusedHeaders: headers.filter((header, index) => header && !usedIndexes.includes(index)),
+  };
+}

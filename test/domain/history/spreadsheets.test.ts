@@ -1,0 +1,112 @@
+import { getDailyCounts, getRefusal, parseText, planText } from '../../support/historyFiles';
+
+describe('a sheet with one row per day', () => {
+  test.each([
+    ['commas', 'date,cigarettes\n2025-05-12,9\n2025-05-13,4\n'],
+    ['semicolons and CRLF', 'date;cigarettes\r\n2025-05-12;9\r\n2025-05-13;4\r\n'],
+    ['tabs and mixed line ends', 'date\tcount\r2025-05-12\t9\r\n2025-05-13\t4\n'],
+    ['French headers', ' JOUR ; Nb de cigarettes fumées \n2025-05-12;9\n2025-05-13;4'],
+    ['notes in headers', 'Date (ISO),Cigarettes/day\n2025-05-12,9\n2025-05-13,4'],
+    ['title rows', 'My log, spring\nDate;2025-06-01\n\nDate;Qté\n2025-05-12;9\n2025-05-13;4'],
+    ['a sep line', 'sep=;\ndate;cigarettes\n2025-05-12;9\n2025-05-13;4'],
+    ['empty rows', 'date,cigarettes\n\n2025-05-12,9\n,\n  \n2025-05-13,4\n,\n'],
+    ['spaces before quotes', '"date", "cigarettes"\n"2025-05-12", "9"\n"2025-05-13", "4"'],
+    ['a weekday column', 'Day,Cigarettes,Date\nMonday,9,2025-05-12\nTuesday,4,2025-05-13'],
+    ['a cumulative column', 'Date,Total,Cigarettes\n2025-05-12,9,9\n2025-05-13,13,4'],
+    ['a total row', 'date,cigarettes\n2025-05-12,9\n2025-05-13,4\nTotal,13'],
+    ['zero decimals and units', 'date;cigarettes\n2025-05-12;9,00\n2025-05-13;4 cigs'],
+    ['a Value column', 'Date,Value\n2025-05-12,9\n2025-05-13,4'],
+    ['a row per trigger', 'Date,Count,Trigger\n2025-05-12,6,Work\n2025-05-12,3,\n2025-05-13,4,'],
+  ])('reads the same with %s', (_, text) => {
+    expect(getDailyCounts(text)).toEqual({ '2025-05-12': 9, '2025-05-13': 4 });
+    expect(parseText(text).unreadableRows).toEqual([]);
+  });
+
+  test.each(['2.5', '"2,5"', '2,5', '-3', 'n/a', 'about 5', '5-6', '1e99'])(
+    'the count %s is unreadable',
+    (count) => {
+      const history = parseText(`date,cigarettes\n2025-05-12,9\n2025-05-13,${count}`);
+      expect(history.unreadableRows).toMatchObject([{ rowNumber: 3 }]);
+    },
+  );
+
+  test('a blank count leaves the day unlogged, and zero makes it smoke-free', () => {
+    const plan = planText('date,cigarettes\n2025-05-12,\n2025-05-13,0');
+    expect(plan.added.smokeFreeDays).toEqual(['2025-05-13']);
+    expect(plan.skippedCounts.ignored).toBe(1);
+  });
+
+  test('names the columns that it does not use', () => {
+    expect(parseText('Date,Mood,Cigarettes,\n2025-05-12,ok,9,').unusedHeaders).toEqual(['Mood']);
+  });
+});
+
+describe('a sheet with one row per cigarette', () => {
+  test('a date that is typed once applies to the times below it', () => {
+    const text = 'Date;Heure\n12/05/2025;8h\n;12h15\n13/05/2025;9h';
+    expect(getDailyCounts(text)).toEqual({ '2025-05-12': 2, '2025-05-13': 1 });
+  });
+
+  test('a count beside a time is that many cigarettes', () => {
+    const text = 'Date,Time,Count\n2025-05-12,8:00,3\n2025-05-12,20:00,2\n2025-05-13,9:00,0';
+    expect(getDailyCounts(text)).toEqual({ '2025-05-12': 5 });
+  });
+
+  test('a row with a trigger and no time is a cigarette at an unknown time', () => {
+    const { cigarettes } = planText('Date,Time,Trigger\n2025-05-12,,Work').added;
+    expect(cigarettes).toMatchObject([{ source: 'backfilled', triggerIds: ['work'] }]);
+  });
+
+  test('a row with only a date is unreadable', () => {
+    const { unreadableRows } = parseText('Date,Time\n2025-05-12,8:00\n2025-05-13,');
+    expect(unreadableRows).toEqual([{ rowNumber: 3, value: '2025-05-13' }]);
+  });
+
+  test('one cell can list several triggers', () => {
+    const { cigarettes } = planText('Date;Heure;Raison\n2025-05-12;8h;cafe, ENNUI').added;
+    expect(cigarettes[0]?.triggerIds).toEqual(['coffee', 'boredom']);
+  });
+});
+
+describe('refusals', () => {
+  test.each([
+    ['an empty file', '', { code: 'noRows' }],
+    ['a header without rows', 'Date,Cigarettes\n', { code: 'noRows' }],
+    ['rows without a header', '2025-05-12,9', { code: 'missingHeader' }],
+    ['an unknown count column', 'Date,Sticks\n2025-05-12,9', { code: 'missingCountColumn' }],
+    ['packs', 'Date,Cigarettes (packs)\n2025-05-12 00:00,1', { code: 'missingCountColumn' }],
+    [
+      'two count columns',
+      'Date,Cigs,Cigarettes\n2025-05-12,9,4',
+      { code: 'ambiguousColumns', value: 'Cigs', otherValue: 'Cigarettes' },
+    ],
+    [
+      'two totals for one day',
+      'Date,Count\n2025-05-12,9\n\n12 May 2025,4',
+      { code: 'duplicateDay', rowNumber: 4, value: '2025-05-12' },
+    ],
+    [
+      'numbered cigarettes',
+      'Date,Time,Cigarette\n2025-05-12,8:00,1\n2025-05-12,9:00,2\n2025-05-13,8:00,1',
+      { code: 'runningCount', value: 'Cigarette' },
+    ],
+    [
+      'rows that may be resisted cravings',
+      'Date,Time,Resisted\n2025-05-12,8:00,yes',
+      { code: 'outcomeColumn', value: 'Resisted' },
+    ],
+    [
+      'an unclosed quote',
+      'Date,Count,Note\n2025-05-12,9,"long day\n2025-05-13,4,',
+      { code: 'invalidQuotes', rowNumber: 2 },
+    ],
+    [
+      'dates without a year',
+      'Date,Count\n12 May,9',
+      { code: 'noReadableRow', rowNumber: 2, value: '12 May' },
+    ],
+    ['250,001 rows', `Date,Time\n${'2025-05-12,8:00\n'.repeat(250_001)}`, { code: 'tooManyRows' }],
+  ])('names the cause for %s', (_, text, refusal) => {
+    expect(getRefusal(text)).toMatchObject(refusal);
+  });
+});
