@@ -11,6 +11,9 @@ export interface TextFile {
   mimeType: 'application/json' | 'text/csv';
 }
 
+/** A document repeats it in its `@page` rule, because Android ignores the print option. */
+export const PAGE_MARGIN_POINTS = 40;
+
 export interface PrintableDocument {
   /** The name of the PDF, with its extension. */
   name: string;

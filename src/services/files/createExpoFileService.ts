@@ -2,13 +2,24 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { FileService } from './FileService';
+import { PAGE_MARGIN_POINTS, type FileService } from './FileService';
 
 const EXPORT_DIRECTORY_NAME = 'Exports';
 /** expo-document-picker and expo-print write to the last two. */
 const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
 
-const A4_SIZE_POINTS = { width: 595, height: 842 };
+const A4_PRINT_OPTIONS = {
+  width: 595,
+  height: 842,
+  margins: {
+    top: PAGE_MARGIN_POINTS,
+    right: PAGE_MARGIN_POINTS,
+    bottom: PAGE_MARGIN_POINTS,
+    left: PAGE_MARGIN_POINTS,
+  },
+  // Android otherwise scales the text by the system font size, which adds pages.
+  textZoom: 100,
+};
 
 /** iOS identifies a file type by its UTI, and Android by its MIME type. */
 const UTI_BY_MIME_TYPE = {
@@ -57,8 +68,7 @@ export function createExpoFileService(): FileService {
     },
 
     async sharePdf({ name, html }) {
-      // Android scales the text by the system font size unless `textZoom` is set.
-      const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, textZoom: 100 });
+      const { uri } = await printToFileAsync({ html, ...A4_PRINT_OPTIONS });
       const file = createExportFile(name);
       await new File(uri).move(file, { overwrite: true });
       await shareFile(file, 'application/pdf');
