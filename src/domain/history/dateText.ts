@@ -125,6 +125,6 @@ export function createDateParser(): (text: string) => ParsedDate {
     if (timeText && !time) {
       return { ...createFixedReadings(null), time };
     }
-    return parseNumericDate(foldedText) ?? { ...parseMemoizedDay(dayText), time };
+    return parseNumericDate(foldedText) ?? { time, ...parseMemoizedDay(dayText) };
   };
 }

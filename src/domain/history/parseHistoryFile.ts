@@ -1,5 +1,6 @@
 /** Turns the text of a history file, in any accepted format, into dated records. */
 import { z } from 'zod/v3';
+import { MAX_VALUE_LENGTH } from './cellText';
 import { assertUnambiguousCounts } from './countChecks';
 import { parseCsvTable } from './csvTable';
 import { detectDateOrder, findAmbiguousDate, type AmbiguousDate, type DatedRow } from './dateOrder';
@@ -22,7 +23,8 @@ export interface ParsedHistory {
   ambiguousDate: AmbiguousDate | null;
 }
 
-const JSON_START_PATTERN = /^\s*(\{|\[\s*[{"\d\]])/;
+/** JSON after a comment or a code fence matches too, so that its refusal names the right format. */
+const JSON_START_PATTERN = /^\s*((\/\/|```).*[\r\n]\s*)?(\{|\[\s*[{"\d\]])/;
 const backupHeaderSchema = z.object({ format: z.literal('calando-backup') });
 
 function parseJson(text: string): unknown {
@@ -84,7 +86,8 @@ export function parseHistoryFile(text: string, options: DateOptions): ParsedHist
   for (const row of rows) {
     const result = resolveRow(row, file, dateOptions);
     if (result.kind === 'unreadable') {
-      unreadableRows.push({ rowNumber: row.rowNumber, value: result.value });
+      const value = result.value.slice(0, MAX_VALUE_LENGTH);
+      unreadableRows.push({ rowNumber: row.rowNumber, value });
     } else if (result.kind !== 'ignored') {
       records.push(result);
     }

@@ -26,7 +26,7 @@ function computeTimestamp(dayKey: DayKey, time: ParsedTime, timeZone: string): n
 
 export function parseRowDates({ format, rows }: SourceFile): DatedRow[] {
   const parseDateText = createDateParser();
-  const datedRows = rows.map((row) => ({ ...row, date: parseDateText(row.dateText) }));
+  const datedRows = rows.map((row) => ({ date: parseDateText(row.dateText), ...row }));
   // Data tools write a column of plain dates with the time 00:00:00.
   const hasPlainDates =
     (format === 'spreadsheet' || format === 'loop') &&
@@ -53,7 +53,7 @@ export function resolveRow(
     const timestamp = computeTimestamp(dayKey, time, timeZone);
     return content.kind === 'cigarettes' && content.count === 0
       ? { kind: 'ignored' }
-      : { ...content, rowNumber, dayKey: getDayKey(timestamp, timeZone), timestamp };
+      : { rowNumber, dayKey: getDayKey(timestamp, timeZone), timestamp, ...content };
   }
   // A date alone could be one cigarette, or a day that was never filled in.
   const isDayTotal =
@@ -62,6 +62,6 @@ export function resolveRow(
       format === 'calando' ||
       (timeText === '' && content.triggerLabels.some(Boolean)));
   return isDayTotal && !timeText
-    ? { ...content, rowNumber, dayKey, timestamp: null }
+    ? { rowNumber, dayKey, timestamp: null, ...content }
     : { kind: 'unreadable', value: `${dateText} ${timeText ?? ''}`.trim() };
 }

@@ -87,6 +87,7 @@ describe('Loop Habit Tracker', () => {
 test.each([
   ['{"format":"calando-backup","version":1}', 'backupFile'],
   ['{"entries":[{"timestamp":17470', 'invalidJson'],
+  ['// Saved in May\n{"history":[]}', 'invalidJson'],
   ['{"recipes":[]}', 'unknownJson'],
   ['[1, 2]', 'unknownJson'],
   ['{"history":[]}', 'noRows'],
