@@ -20,6 +20,7 @@ export const common = {
   labeledValue: '{{label}}: {{value}}',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
+  typeNumber: 'Type a number: {{label}}',
   tabs: { today: 'Today', tracking: 'Tracking', insights: 'Insights', profile: 'Profile' },
   discard: {
     title: 'Leave without saving?',

@@ -22,6 +22,7 @@ export const common: typeof english = {
   labeledValue: '{{label}} : {{value}}',
   increase: 'Augmenter : {{label}}',
   decrease: 'Diminuer : {{label}}',
+  typeNumber: 'Saisir un nombre : {{label}}',
   tabs: { today: 'Aujourd’hui', tracking: 'Suivi', insights: 'Bilan', profile: 'Profil' },
   discard: {
     title: 'Quitter sans enregistrer ?',

@@ -26,16 +26,6 @@ export async function selectCigarette(
   return cigarette;
 }
 
-/** The latest cigarette smoked no later than `timestamp`. */
-export async function selectLastCigarette(
-  database: SqlDatabase,
-  timestamp: number,
-): Promise<Cigarette | undefined> {
-  const clauses = 'WHERE smokedAt <= ? ORDER BY smokedAt DESC LIMIT 1';
-  const [cigarette] = await selectCigarettes(database, clauses, [timestamp]);
-  return cigarette;
-}
-
 /** Every entry of `range`, each list in chronological order. */
 export async function selectEntries(database: SqlDatabase, range: DayRange): Promise<EntrySet> {
   const rangeClause = 'WHERE dayKey BETWEEN ? AND ?';

@@ -1,0 +1,57 @@
+/** Chooses the one card that Today shows under the ring. */
+import { addDays } from './calendar';
+import { isOverQuota, type DaySummary } from './daySummary';
+import type { DayKey, StoredState } from './model';
+import { getActivePlan, getFirstPlan, hasPlanEnded } from './quota';
+
+/** How many past days Today looks at. */
+export const RECENT_DAY_COUNT = 14;
+const OVER_QUOTA_DAY_COUNT = 3;
+
+export type TodayNotice =
+  { kind: 'planEnded' } | { kind: 'slowerPace' } | { kind: 'unloggedDays'; dayKeys: DayKey[] };
+
+type NoticeContext = Pick<StoredState, 'plans' | 'pauses' | 'settings'> & { todayKey: DayKey };
+
+/** The unlogged days of `days` since onboarding that the user has not dismissed. */
+export function listUnloggedDays(days: DaySummary[], { plans, settings }: NoticeContext): DayKey[] {
+  const onboardingDay = getFirstPlan(plans).startDate;
+  const dismissedDay = settings.unloggedDismissedDay ?? '';
+  return days
+    .filter(({ isLogged, dayKey }) => !isLogged && dayKey >= onboardingDay && dayKey > dismissedDay)
+    .map(({ dayKey }) => dayKey);
+}
+
+/**
+ * True after three completed days in a row over the quota of the active plan. It is offered once
+ * per plan, and not when the quota is already paused or cannot fall.
+ */
+function shouldOfferSlowerPace(days: DaySummary[], context: NoticeContext): boolean {
+  const { plans, pauses, settings, todayKey } = context;
+  const plan = getActivePlan(plans, todayKey);
+  const startDay = addDays(todayKey, -OVER_QUOTA_DAY_COUNT);
+  const overQuotaDays = days.filter(
+    (day) => day.dayKey >= startDay && day.isCompleted && isOverQuota(day),
+  );
+  return (
+    overQuotaDays.length === OVER_QUOTA_DAY_COUNT &&
+    plan.startDate <= startDay &&
+    plan.targetPerDay < plan.baselinePerDay &&
+    (settings.paceOfferDismissedDay ?? '') <= plan.startDate &&
+    pauses.every((pause) => addDays(pause.startDay, pause.dayCount) <= startDay)
+  );
+}
+
+/** `days` are the recent days before today. */
+export function selectTodayNotice(days: DaySummary[], context: NoticeContext): TodayNotice | null {
+  const plan = getActivePlan(context.plans, context.todayKey);
+  const hasEnded = hasPlanEnded(plan, context.pauses, context.todayKey);
+  if (hasEnded && !plan.isTargetKept) {
+    return { kind: 'planEnded' };
+  }
+  if (!hasEnded && shouldOfferSlowerPace(days, context)) {
+    return { kind: 'slowerPace' };
+  }
+  const dayKeys = listUnloggedDays(days, context);
+  return dayKeys.length > 0 ? { kind: 'unloggedDays', dayKeys } : null;
+}

@@ -1,0 +1,67 @@
+/** Launch, and following the phone's clock, zone and locale. */
+import { millisecondsInMinute } from 'date-fns/constants';
+import { getDayKey } from '../domain/calendar';
+import { deriveDayKeys } from '../services/storage/deriveDayKeys';
+import { StorageError } from '../services/storage/StorageError';
+import { selectStoredState } from '../services/storage/storedState';
+import { commitTransaction, setStoredState } from './commit';
+import type { AppStore } from './createAppStore';
+
+/** If the day keys cannot be rewritten, the app stays in their zone until the next call. */
+export async function syncWithDevice(store: AppStore): Promise<void> {
+  const { device } = store.services;
+  const deviceZone = device.getTimeZone();
+  const { dayKeyTimeZone } = store.getState().settings;
+  if (dayKeyTimeZone !== null && dayKeyTimeZone !== deviceZone) {
+    await commitTransaction(store, (database) => deriveDayKeys(database, deviceZone)).catch(
+      device.logError,
+    );
+  }
+  const deviceLocale = device.getLocale();
+  store.setState(({ locale, settings }) => {
+    const timeZone = settings.dayKeyTimeZone ?? deviceZone;
+    return {
+      timeZone,
+      todayKey: getDayKey(Date.now(), timeZone),
+      // Keeping the same object spares a render of every screen.
+      locale: JSON.stringify(locale) === JSON.stringify(deviceLocale) ? locale : deviceLocale,
+    };
+  });
+}
+
+/** Opens the database. A failure becomes `status`, and calling again retries. */
+export async function launchApp(store: AppStore): Promise<void> {
+  const { repository, device, files } = store.services;
+  files.clearCache().catch(device.logError);
+  try {
+    setStoredState(store, await repository.runQuery(selectStoredState));
+    await syncWithDevice(store);
+    store.setState({ status: 'ready' });
+  } catch (error) {
+    device.logError(error);
+    const isNewerSchema = error instanceof StorageError && error.code === 'newerSchema';
+    store.setState({ status: isNewerSchema ? 'newerSchema' : 'openFailed' });
+  }
+}
+
+/**
+ * Syncs on each return to the foreground and at the start of each minute, which covers midnight
+ * and a clock or zone change while the app is open. Returns the function that stops it.
+ */
+export function startDeviceSync(store: AppStore): () => void {
+  let timeoutId: ReturnType<typeof setTimeout>;
+  function scheduleNextSync(): void {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(runSync, millisecondsInMinute - (Date.now() % millisecondsInMinute));
+  }
+  function runSync(): void {
+    void syncWithDevice(store);
+    scheduleNextSync();
+  }
+  scheduleNextSync();
+  const removeListener = store.services.device.addForegroundListener(runSync);
+  return () => {
+    clearTimeout(timeoutId);
+    removeListener();
+  };
+}

@@ -1,0 +1,48 @@
+/** The answers to the cards on Today. */
+import type { DayKey } from '../domain/model';
+import { getActivePlan } from '../domain/quota';
+import { selectDayCounts } from '../services/storage/countQueries';
+import { insertRows, updateRows } from '../services/storage/statements';
+import { commitEntryChange, commitTransaction, type CommittedChange } from './commit';
+import type { AppStore } from './createAppStore';
+
+const OFFERED_PAUSE_DAY_COUNT = 3;
+
+export function keepPlanTarget(store: AppStore): Promise<void> {
+  const { plans, todayKey } = store.getState();
+  const { id } = getActivePlan(plans, todayKey);
+  return commitTransaction(store, (database) =>
+    updateRows(database, 'plans', { isTargetKept: true }, { id }),
+  );
+}
+
+export function dismissPaceOffer(store: AppStore): Promise<void> {
+  const { todayKey } = store.getState();
+  return commitTransaction(store, (database) =>
+    updateRows(database, 'settings', { paceOfferDismissedDay: todayKey }),
+  );
+}
+
+export function acceptPauseOffer(store: AppStore): Promise<void> {
+  const { todayKey } = store.getState();
+  return commitTransaction(store, async (database) => {
+    const pause = { startDay: todayKey, dayCount: OFFERED_PAUSE_DAY_COUNT };
+    await insertRows(database, 'planPauses', [pause]);
+    await updateRows(database, 'settings', { paceOfferDismissedDay: todayKey });
+  });
+}
+
+export function dismissUnloggedDays(store: AppStore, dayKeys: DayKey[]): Promise<void> {
+  return commitTransaction(store, (database) =>
+    updateRows(database, 'settings', { unloggedDismissedDay: dayKeys.at(-1) }),
+  );
+}
+
+/** `dayKeys` are in date order. A day that has been logged in the meantime is left as it is. */
+export function markDaysSmokeFree(store: AppStore, dayKeys: DayKey[]): Promise<CommittedChange> {
+  return commitEntryChange(store, async (database) => {
+    const range = { startDay: dayKeys[0] ?? '', endDay: dayKeys.at(-1) ?? '' };
+    const loggedDays = (await selectDayCounts(database, range)).map(({ dayKey }) => dayKey);
+    return { added: { smokeFreeDays: dayKeys.filter((dayKey) => !loggedDays.includes(dayKey)) } };
+  });
+}
