@@ -1,0 +1,37 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { COLOR_TOKENS } from '../../constants/colors';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { ThemeNameContext } from '../../hooks/useColorTokens';
+import { ReduceMotionContext, useSystemReduceMotion } from '../../hooks/useReduceMotion';
+import { createI18n } from '../../i18n/createI18n';
+import { selectLanguage, selectTheme } from '../../store/selectors';
+
+/** Provides the language, the theme and the reduce-motion setting. */
+export function AppearanceProvider({ children }: { children: ReactNode }) {
+  const { device } = useAppStore().services;
+  const language = useAppState(selectLanguage);
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const reduceMotion = useSystemReduceMotion();
+
+  const theme = useAppState(selectTheme);
+  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const themeName = theme === 'system' ? systemThemeName : theme;
+  const backgroundColor = COLOR_TOKENS[themeName].background;
+  useEffect(() => device.applyTheme(theme, backgroundColor), [device, theme, backgroundColor]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeNameContext value={themeName}>
+        <ReduceMotionContext value={reduceMotion}>
+          <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+          <View style={[styles.root, { backgroundColor }]}>{children}</View>
+        </ReduceMotionContext>
+      </ThemeNameContext>
+    </I18nextProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,43 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import { useAppStore } from '../../hooks/useAppStore';
+import { AppText } from './AppText';
+
+/** A screen reader ignores a focus request for a view that is still sliding in. */
+const FOCUS_DELAY_MS = 400;
+/** A title is already large; at this scale its longest word still fits a 320 pt screen. */
+const MAX_FONT_SCALE = 1.4;
+
+interface FocusedHeadingProps {
+  title: string;
+  preset?: 'title' | 'heading';
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+/** The title of a screen or sheet. It takes the screen reader's focus each time the route does. */
+export function FocusedHeading({ title, preset = 'title', ...textProps }: FocusedHeadingProps) {
+  const { device } = useAppStore().services;
+  const viewRef = useRef<View>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const timeoutId = setTimeout(() => {
+        if (viewRef.current) {
+          device.moveAccessibilityFocus(viewRef.current);
+        }
+      }, FOCUS_DELAY_MS);
+      return () => clearTimeout(timeoutId);
+    }, [device]),
+  );
+  return (
+    <View ref={viewRef} accessible role="heading" aria-label={title} style={styles.heading}>
+      <AppText preset={preset} maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps}>
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { flexShrink: 1 } });

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import { SPACING_SCALE } from '../../constants/layout';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { AppText } from './AppText';
+
+interface MetricRowProps {
+  metrics: { label: string; value: string; color?: ColorName }[];
+  valuePreset?: 'heading' | 'numeral';
+}
+
+/** Figures side by side with dividers, or stacked with large text. Each reads as "label: value". */
+export function MetricRow({ metrics, valuePreset = 'heading' }: MetricRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isStacked = useIsLargeText();
+  return (
+    <View style={isStacked ? styles.column : styles.row}>
+      {metrics.map(({ label, value, color }, metricIndex) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={t('common.labeledValue', { label, value })}
+          style={!isStacked && [styles.cell, metricIndex > 0 && styles.divided]}
+        >
+          <AppText preset={valuePreset} color={color} isCentered>
+            {value}
+          </AppText>
+          <AppText preset="caption" color="textSecondary" isCentered>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { alignSelf: 'stretch', flexDirection: 'row' },
+  column: { alignSelf: 'stretch', gap: SPACING_SCALE.md },
+  // A long amount widens its cell instead of wrapping.
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '26%', paddingHorizontal: SPACING_SCALE.xs },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+}));

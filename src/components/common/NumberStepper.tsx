@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { CORNER_RADII, MIN_TARGET_SIZE, SPACING_SCALE } from '../../constants/layout';
+import { FIXED_SHAPE_FONT_SCALE, TEXT_PRESETS } from '../../constants/typography';
+import { parseWholeNumber } from '../../domain/fieldSchemas';
+import { clampToRange, type IntegerRange } from '../../domain/limits';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { AppText } from './AppText';
+import { composeStyles } from './composeStyles';
+import { FieldError } from './FieldError';
+import { RepeatButton } from './RepeatButton';
+
+export interface NumberStepperProps {
+  label: string;
+  /** The text as typed, which may not be a valid number. */
+  value: string;
+  onChange: (value: string) => void;
+  range: IntegerRange;
+  /** A unit or a hint, under the number. */
+  caption?: string;
+  /** For the main question of a screen: centred, with a larger number. */
+  isProminent?: boolean;
+  errorMessage?: string;
+}
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A whole number, changed with two buttons, by typing, or by a screen reader's adjust gesture. */
+export function NumberStepper(props: NumberStepperProps) {
+  const { label, value, onChange, range, caption, isProminent = false, errorMessage } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const currentNumber = parseWholeNumber(value) || 0;
+  const stepBy = (step: number) => onChange(String(clampToRange(currentNumber + step, range)));
+
+  return (
+    <View style={styles.stepper}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuemin={range.min}
+        aria-valuemax={range.max}
+        aria-valuenow={clampToRange(currentNumber, range)}
+        aria-valuetext={value}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          stepBy(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+      >
+        <AppText preset={isProminent ? 'subheading' : 'bodyStrong'} isCentered={isProminent}>
+          {label}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <RepeatButton
+          icon="remove"
+          accessibilityLabel={t('common.decrease', { label })}
+          onPress={() => stepBy(-1)}
+        />
+        <TextInput
+          aria-label={t('common.typeNumber', { label })}
+          value={value}
+          onChangeText={onChange}
+          inputMode="numeric"
+          returnKeyType="done"
+          maxLength={3}
+          selectTextOnFocus
+          maxFontSizeMultiplier={isProminent ? 1 : FIXED_SHAPE_FONT_SCALE}
+          style={composeStyles(styles, 'input', { prominent: isProminent })}
+        />
+        <RepeatButton
+          icon="add"
+          accessibilityLabel={t('common.increase', { label })}
+          onPress={() => stepBy(1)}
+        />
+      </View>
+      {caption !== undefined && (
+        <AppText preset="caption" color="textSecondary" isCentered style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  stepper: { gap: SPACING_SCALE.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.xs },
+  // No line height: iOS misplaces the text of an input that has one.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    padding: 0,
+    borderRadius: CORNER_RADII.tile,
+    color: colors.text,
+    fontFamily: TEXT_PRESETS.numeral.fontFamily,
+    fontSize: TEXT_PRESETS.numeral.fontSize,
+    textAlign: 'center',
+  },
+  prominent: { fontSize: TEXT_PRESETS.display.fontSize },
+  caption: { marginTop: -SPACING_SCALE.sm },
+}));

@@ -1,0 +1,55 @@
+/** TanStack Form, bound to the app's fields: `<form.AppField name="x">{(field) => <field.Stepper />}`. */
+import { createFormHook, createFormHookContexts } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+import type { IntegerRange } from '../../domain/limits';
+import type { errors } from '../../i18n/en/errors';
+import { NumberStepper, type NumberStepperProps } from './NumberStepper';
+import { TextField, type TextFieldProps } from './TextField';
+
+const { fieldContext, formContext, useFieldContext } = createFormHookContexts();
+
+/** The messages of the schemas in `domain` are these keys. */
+interface FieldIssue {
+  message: keyof typeof errors.fields;
+}
+
+/** The field's first error, once the user has changed the field or tried to submit. */
+function useErrorMessage(range?: IntegerRange): string | undefined {
+  const { t } = useTranslation();
+  const { meta } = useFieldContext<string>().state;
+  const issue = meta.errors[0] as FieldIssue | undefined;
+  return meta.isTouched && issue ? t(`errors.fields.${issue.message}`, { ...range }) : undefined;
+}
+
+function Stepper(props: Omit<NumberStepperProps, 'value' | 'onChange'>) {
+  const { state, handleChange } = useFieldContext<string>();
+  const errorMessage = useErrorMessage(props.range);
+  return (
+    <NumberStepper
+      {...props}
+      value={state.value}
+      onChange={handleChange}
+      errorMessage={errorMessage}
+    />
+  );
+}
+
+function TextEntry(props: TextFieldProps) {
+  const { state, handleChange } = useFieldContext<string>();
+  const errorMessage = useErrorMessage();
+  return (
+    <TextField
+      {...props}
+      value={state.value}
+      onChangeText={handleChange}
+      errorMessage={errorMessage}
+    />
+  );
+}
+
+export const { useAppForm, withForm, withFieldGroup } = createFormHook({
+  fieldContext,
+  formContext,
+  fieldComponents: { Stepper, TextEntry },
+  formComponents: {},
+});
