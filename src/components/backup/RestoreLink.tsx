@@ -1,0 +1,3 @@
+export function RestoreLink() {
+  return null;
+}

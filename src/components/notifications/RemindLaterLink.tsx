@@ -1,0 +1,3 @@
+export function RemindLaterLink() {
+  return null;
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BASELINE_RANGE } from '../../domain/limits';
+import { AppLogo } from '../common/AppLogo';
+import { SurfaceCard } from '../common/SurfaceCard';
+import { withForm } from '../common/useAppForm';
+import { onboardingFormOptions } from './onboardingFormOptions';
+import { StepHeading } from './StepHeading';
+
+export const BaselineStep = withForm({
+  ...onboardingFormOptions,
+  render: function BaselineFields({ form }) {
+    const { t } = useTranslation();
+    return (
+      <View style={styles.step}>
+        <View style={styles.logo}>
+          <AppLogo size={88} />
+        </View>
+        <StepHeading
+          title={t('onboarding.baseline.title')}
+          subtitle={t('onboarding.baseline.subtitle')}
+          isCentered
+        />
+        <SurfaceCard style={styles.card}>
+          <form.AppField name="baselinePerDay">
+            {(field) => (
+              <field.Stepper
+                label={t('onboarding.baseline.question')}
+                caption={t('common.units.cigarettes', { count: Number(field.state.value) })}
+                range={BASELINE_RANGE}
+                isProminent
+              />
+            )}
+          </form.AppField>
+        </SurfaceCard>
+      </View>
+    );
+  },
+});
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, justifyContent: 'center', gap: 10 },
+  logo: { alignItems: 'center' },
+  card: { marginTop: 14, paddingVertical: 22 },
+});

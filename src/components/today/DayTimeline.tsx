@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
+import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
+import { getMinuteOfDay } from '../../domain/calendar';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useAppState } from '../../hooks/useAppStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { TodayOverview } from '../../hooks/useTodayOverview';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { PressableControl } from '../common/PressableControl';
+import { SurfaceCard } from '../common/SurfaceCard';
+
+const AXIS_HOURS = [6, 12, 18];
+const MARKER_SIZE = 13;
+
+/** Today's entries on a 24-hour line: a dot per cigarette and a diamond per resisted craving. */
+export function DayTimeline({ overview: { summary, entries } }: { overview: TodayOverview }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatMinuteOfDay } = useFormatters();
+  const timeZone = useAppState((state) => state.timeZone);
+  const markers = [
+    ...entries.cigarettes
+      .filter(({ source }) => source !== 'backfilled')
+      .map(({ id, smokedAt }) => ({ id, timestamp: smokedAt, style: styles.cigarette })),
+    ...entries.cravings
+      .filter(({ outcome }) => outcome === 'resisted')
+      .map(({ id, startedAt }) => ({ id, timestamp: startedAt, style: styles.craving })),
+  ];
+  const counts = { smoked: summary.smokedCount, resisted: summary.resistedCount };
+
+  return (
+    <PressableControl
+      accessibilityLabel={t('today.timeline.label', counts)}
+      onPress={() => navigation.navigate('DayEntries', { dayKey: summary.dayKey })}
+    >
+      <SurfaceCard style={styles.card}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText preset="bodyStrong">{t('today.timeline.title')}</AppText>
+            {counts.smoked + counts.resisted === 0 && (
+              <AppText preset="caption" color="textSecondary">
+                {t('today.timeline.empty')}
+              </AppText>
+            )}
+          </View>
+          <AppIcon name="chevron-forward" size={18} color="textSecondary" />
+        </View>
+        <View style={styles.track}>
+          {markers.map(({ id, timestamp, style }) => {
+            const percentage = (100 * getMinuteOfDay(timestamp, timeZone)) / minutesInDay;
+            return <View key={id} style={[styles.marker, style, { left: `${percentage}%` }]} />;
+          })}
+        </View>
+        <View style={styles.axis}>
+          {AXIS_HOURS.map((hour) => (
+            <AppText
+              key={hour}
+              preset="micro"
+              color="textSecondary"
+              maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+              isCentered
+              style={styles.axisLabel}
+            >
+              {formatMinuteOfDay(hour * minutesInHour)}
+            </AppText>
+          ))}
+        </View>
+      </SurfaceCard>
+    </PressableControl>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingTop: 14, paddingBottom: 10 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.sm },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING_SCALE.sm,
+  },
+  track: {
+    height: 6,
+    justifyContent: 'center',
+    borderRadius: CORNER_RADII.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginLeft: -MARKER_SIZE / 2,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+  },
+  cigarette: { borderRadius: CORNER_RADII.pill, backgroundColor: colors.chartPrimary },
+  craving: {
+    borderRadius: 2,
+    backgroundColor: colors.chartSuccess,
+    transform: [{ rotate: '45deg' }],
+  },
+  axis: { flexDirection: 'row', justifyContent: 'center' },
+  axisLabel: { width: '25%' },
+}));

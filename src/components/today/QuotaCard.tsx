@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING_SCALE } from '../../constants/layout';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { TodayOverview } from '../../hooks/useTodayOverview';
+import { Divider } from '../common/Divider';
+import { MetricRow } from '../common/MetricRow';
+import { StatusPill } from '../common/StatusPill';
+import { SurfaceCard } from '../common/SurfaceCard';
+import { QuotaRing } from './QuotaRing';
+import { TimeSincePill } from './TimeSincePill';
+
+export function QuotaCard({ overview }: { overview: TodayOverview }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { quota, tomorrowQuota, lastSmokedAt } = overview;
+  const { smokedCount, savedCents, resistedCount } = overview.summary;
+  return (
+    <SurfaceCard style={styles.card}>
+      <QuotaRing smokedCount={smokedCount} quota={quota} />
+      <View style={styles.statuses}>
+        {smokedCount > quota && (
+          <StatusPill icon="moon-outline" tone="warning" text={t('today.overQuota')} />
+        )}
+        {quota === 0 && smokedCount === 0 && (
+          <StatusPill icon="leaf-outline" tone="success" text={t('today.zeroQuota')} />
+        )}
+        {lastSmokedAt !== null && <TimeSincePill lastSmokedAt={lastSmokedAt} />}
+      </View>
+      <Divider />
+      <MetricRow
+        metrics={[
+          { label: t('common.tomorrow'), value: String(tomorrowQuota) },
+          { label: t('today.saved'), value: formatMoney(savedCents), color: 'success' },
+          { label: t('today.resisted'), value: String(resistedCount) },
+        ]}
+      />
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingTop: SPACING_SCALE.xxl, gap: 14 },
+  statuses: { alignSelf: 'stretch', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,3 @@
+export const insightsTab = null;
+
+export const insightsRoutes = null;

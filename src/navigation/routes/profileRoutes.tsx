@@ -1,0 +1,3 @@
+export const profileTab = null;
+
+export const profileRoutes = null;

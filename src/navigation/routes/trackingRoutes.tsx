@@ -1,0 +1,3 @@
+export const trackingTab = null;
+
+export const trackingRoutes = null;

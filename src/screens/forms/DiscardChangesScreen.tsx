@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/common/ActionButton';
+import { BottomSheet } from '../../components/common/BottomSheet';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+
+/** Opened by `useDiscardConfirmation`, above the form that the user is leaving. */
+export function DiscardChangesScreen({ navigation }: RootScreenProps<'DiscardChanges'>) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      title={t('common.discard.title')}
+      subtitle={t('common.discard.body')}
+      footer={
+        <>
+          <ActionButton label={t('common.discard.cancel')} onPress={() => navigation.goBack()} />
+          <ActionButton
+            label={t('common.discard.confirm')}
+            variant="secondary"
+            onPress={() => navigation.pop(2)}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { RestoreLink } from '../../components/backup/RestoreLink';
+import { ActionButton } from '../../components/common/ActionButton';
+import { FadeInView } from '../../components/common/FadeInView';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { useAppForm } from '../../components/common/useAppForm';
+import { RemindLaterLink } from '../../components/notifications/RemindLaterLink';
+import { BaselineStep } from '../../components/onboarding/BaselineStep';
+import { onboardingFormOptions } from '../../components/onboarding/onboardingFormOptions';
+import { PaceStep } from '../../components/onboarding/PaceStep';
+import { PackStep } from '../../components/onboarding/PackStep';
+import { StepProgress } from '../../components/onboarding/StepProgress';
+import { SummaryStep } from '../../components/onboarding/SummaryStep';
+import { SPACING_SCALE } from '../../constants/layout';
+import { getOnboardingDefaults, type OnboardingValues } from '../../domain/onboarding';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { completeOnboarding } from '../../store/onboardingActions';
+
+/** The fields that must be valid to leave each step. */
+const STEP_FIELDS: (keyof OnboardingValues)[][] = [
+  ['baselinePerDay'],
+  ['packPrice', 'packSize'],
+  ['weekCount', 'targetPerDay'],
+  [],
+];
+
+export function OnboardingFlowScreen() {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const regionCode = useAppState(({ locale }) => locale.regionCode);
+  const [stepIndex, setStepIndex] = useState(0);
+  const form = useAppForm({
+    ...onboardingFormOptions,
+    defaultValues: getOnboardingDefaults(regionCode),
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setStepIndex(Math.max(0, stepIndex - 1));
+        return stepIndex > 0;
+      });
+      return () => subscription.remove();
+    }, [stepIndex]),
+  );
+
+  async function goToNextStep(): Promise<void> {
+    const fieldNames = STEP_FIELDS[stepIndex] ?? [];
+    const errors = await Promise.all(
+      fieldNames.map(async (fieldName) => form.validateField(fieldName, 'change')),
+    );
+    if (errors.flat().length === 0) {
+      Keyboard.dismiss();
+      setStepIndex(stepIndex + 1);
+    }
+  }
+
+  const isLastStep = stepIndex === STEP_FIELDS.length - 1;
+  return (
+    <ScreenFrame
+      header={
+        <StepProgress
+          stepIndex={stepIndex}
+          stepCount={STEP_FIELDS.length}
+          onBack={() => setStepIndex(stepIndex - 1)}
+        />
+      }
+      footer={
+        <ActionButton
+          label={t(isLastStep ? 'onboarding.start' : 'common.continue')}
+          onPress={isLastStep ? () => completeOnboarding(store, form.state.values) : goToNextStep}
+        />
+      }
+      scrollKey={stepIndex}
+    >
+      <FadeInView style={styles.step}>
+        {stepIndex === 0 && <BaselineStep form={form} />}
+        {stepIndex === 1 && <PackStep form={form} />}
+        {stepIndex === 2 && <PaceStep form={form} />}
+        {isLastStep && <SummaryStep values={form.state.values} />}
+      </FadeInView>
+      {stepIndex === 0 && (
+        <View style={styles.links}>
+          <RestoreLink />
+          <RemindLaterLink />
+        </View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, gap: SPACING_SCALE.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    marginBottom: -SPACING_SCALE.lg,
+  },
+});

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../components/common/BottomSheet';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { HourGrid } from '../../components/today/HourGrid';
+import { listPastHours } from '../../domain/backdateHours';
+import { addDays } from '../../domain/calendar';
+import { getFirstPlan } from '../../domain/quota';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useCigaretteConfirmation } from '../../hooks/useCigaretteConfirmation';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { backdateCigarette } from '../../store/loggingActions';
+
+export function HourPickerScreen() {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const confirmCigarette = useCigaretteConfirmation();
+  const now = useCurrentMinute();
+  const { plans, todayKey, timeZone } = useAppState(({ plans, todayKey, timeZone }) => ({
+    plans,
+    todayKey,
+    timeZone,
+  }));
+  const [dayOffset, setDayOffset] = useState(0);
+  const hasYesterday = getFirstPlan(plans).startDate < todayKey;
+
+  return (
+    <BottomSheet title={t('today.hourPicker.title')} subtitle={t('today.hourPicker.subtitle')}>
+      {hasYesterday && (
+        <SegmentedControl
+          accessibilityLabel={t('today.hourPicker.day')}
+          options={[
+            { value: 0, label: t('common.today') },
+            { value: -1, label: t('common.yesterday') },
+          ]}
+          value={dayOffset}
+          onChange={setDayOffset}
+        />
+      )}
+      <HourGrid
+        hours={listPastHours(addDays(todayKey, dayOffset), now, timeZone)}
+        onSelect={async (smokedAt) => confirmCigarette(await backdateCigarette(store, smokedAt))}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/common/ActionButton';
+import { BottomSheet } from '../../components/common/BottomSheet';
+import { ListCard } from '../../components/common/ListCard';
+import { ListRow } from '../../components/common/ListRow';
+import { TextLink } from '../../components/common/TextLink';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+import { dismissUnloggedDays, markDaysSmokeFree } from '../../store/noticeActions';
+import { showToast, UNDO_TIMEOUT_MS } from '../../store/toastActions';
+
+export function UnloggedDaysScreen({ navigation, route }: RootScreenProps<'UnloggedDays'>) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { formatLongDay } = useFormatters();
+  const { dayKeys } = route.params;
+  const count = dayKeys.length;
+
+  async function markAllSmokeFree(): Promise<void> {
+    const { undo } = await markDaysSmokeFree(store, dayKeys);
+    showToast(store, 'today.unloggedDays.marked', {
+      messageValues: { count },
+      timeoutMs: UNDO_TIMEOUT_MS,
+      undo,
+    });
+    navigation.goBack();
+  }
+
+  async function dismissDays(): Promise<void> {
+    await dismissUnloggedDays(store, dayKeys);
+    navigation.goBack();
+  }
+
+  return (
+    <BottomSheet
+      title={t('today.unloggedDays.title', { count })}
+      subtitle={t('today.unloggedDays.explanation')}
+      footer={
+        <>
+          <ActionButton
+            label={t('today.unloggedDays.markSmokeFree', { count })}
+            variant="secondary"
+            onPress={markAllSmokeFree}
+          />
+          <TextLink
+            label={t('today.unloggedDays.dismiss')}
+            color="textSecondary"
+            onPress={dismissDays}
+          />
+        </>
+      }
+    >
+      <ListCard>
+        {dayKeys.map((dayKey) => (
+          <ListRow
+            key={dayKey}
+            title={formatLongDay(dayKey)}
+            value={t('today.unloggedDays.backfill')}
+            onPress={() => navigation.replace('Backfill', { dayKey })}
+          />
+        ))}
+      </ListCard>
+    </BottomSheet>
+  );
+}
