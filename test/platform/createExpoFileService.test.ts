@@ -25,12 +25,10 @@ test('a cancelled picker gives null', async () => {
 
 test('a picked file has its original name, and the size and bytes of its cached copy', async () => {
   const { uri } = writeCacheFile('DocumentPicker', 'copy.json', '{}');
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri, name: 'backup.json', lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name: 'backup.json', lastModified: 0 }],
+  });
   const file = await fileService.pickFile();
   expect(file).toMatchObject({ name: 'backup.json', sizeBytes: 2 });
   expect([...(await file!.readBytes())]).toEqual([123, 125]);

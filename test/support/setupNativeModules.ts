@@ -20,3 +20,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// React reports an invalid prop, a duplicate key or an update outside act() only on the console.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockClear();
+});
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+});

@@ -1,0 +1,64 @@
+import type { Locator, Page } from '@playwright/test';
+import type { ParseKeys, TFunction } from 'i18next';
+import type { Language } from '../../src/domain/model';
+import { createI18n } from '../../src/i18n/createI18n';
+
+/** Tuesday 26 January 2027, 16:40 in Paris. */
+export const DEFAULT_NOW = '2027-01-26T16:40+01:00';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Operates the preview in either language, by role and translation key. */
+export class AppDriver {
+  readonly t: TFunction;
+
+  constructor(
+    readonly page: Page,
+    language: Language = 'en',
+  ) {
+    this.t = createI18n(language).t;
+  }
+
+  /** `query` holds the parameters of the dev entry. The clock stays at `now`. */
+  async openApp(query = '', now = DEFAULT_NOW): Promise<void> {
+    await this.page.clock.setFixedTime(new Date(now));
+    await this.page.goto(`/?${query}`);
+    await this.page.getByRole('heading').first().waitFor();
+  }
+
+  /** The last control whose name starts with the text of `key`, up to its first placeholder. */
+  findControl(key: ParseKeys, role: Role = 'button', count?: number): Locator {
+    const [prefix = ''] = this.t(key, { count }).split('{{');
+    const escapedPrefix = prefix.trim().replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+    const name = new RegExp(`^${escapedPrefix.replace(/\s/g, '\\s')}`);
+    return this.page.getByRole(role, { name }).last();
+  }
+
+  async pressControl(key: ParseKeys, role: Role = 'button', count?: number): Promise<void> {
+    await this.findControl(key, role, count).click();
+  }
+
+  async openTab(tab: 'today' | 'tracking' | 'insights' | 'profile'): Promise<void> {
+    await this.pressControl(`common.tabs.${tab}`, 'tab');
+  }
+
+  async enterText(labelKey: ParseKeys, text: string): Promise<void> {
+    await this.findControl(labelKey, 'textbox').fill(text);
+  }
+
+  async enterNumber(labelKey: ParseKeys, text: string): Promise<void> {
+    const name = this.t('common.typeNumber', { label: this.t(labelKey) });
+    await this.page.getByRole('textbox', { name }).fill(text);
+  }
+}
+
+/** A screen or a state that the audit checks and `npm run screenshots` captures. */
+export interface ScreenState {
+  name: string;
+  /** The parameters of the dev entry, such as `scenario=week-4`. */
+  query?: string;
+  now?: string;
+  /** True when the state shows a failure, which the app logs. */
+  logsError?: boolean;
+  navigate?: (app: AppDriver) => Promise<void>;
+}
