@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'com.calando.app';
 
-// Expo does not transpile this file's imports, so it cannot import src/constants.
+// Expo does not transpile this file's imports. A release check compares these with COLOR_TOKENS.
 const PRIMARY_COLOR = { light: '#5348E0', dark: '#ABA5FF' };
 const BACKGROUND_COLOR = { light: '#F5F5FB', dark: '#0F0F1C' };
 

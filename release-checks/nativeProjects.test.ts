@@ -2,6 +2,7 @@
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import lockfile from '../package-lock.json';
+import { COLOR_TOKENS } from '../src/constants/colors';
 import { createTemporaryDirectory, PROJECT_ROOT, runExpoCommand } from './project';
 
 const MAIN_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -101,6 +102,15 @@ describe('Android', () => {
     expect(readNativeFile(`${RESOURCES}/xml/locales_config.xml`)).toContain(
       '<locale android:name="en"/><locale android:name="fr"/>',
     );
+  });
+
+  it.each([
+    ['light', 'values'],
+    ['dark', 'values-night'],
+  ] as const)('uses the %s colour tokens for the splash and the accent', (theme, directory) => {
+    const colors = readNativeFile(`${RESOURCES}/${directory}/colors.xml`);
+    expect(colors).toContain(`"splashscreen_background">${COLOR_TOKENS[theme].background}<`);
+    expect(colors).toContain(`"colorAccent">${COLOR_TOKENS[theme].primary}<`);
   });
 
   it.each([

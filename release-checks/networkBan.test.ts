@@ -28,8 +28,8 @@ function listRejectedStatements(statements: string[], filePath: string): string[
   return statements.filter((_statement, index) => errors.some(({ line }) => line === index + 1));
 }
 
-// The files must exist for type-aware linting. src/domain redefines the restricted imports.
-it.each(['src/services/createTaskQueue.ts', 'src/domain/quota.ts'])(
+// The files must exist for type-aware linting. Screens and domain override the import rule.
+it.each(['src/CalandoApp.tsx', 'src/screens/today/TodayScreen.tsx', 'src/domain/quota.ts'])(
   'rejects every network and push-token API in %s',
   (filePath) => {
     expect(listRejectedStatements(BANNED_STATEMENTS, filePath)).toEqual(BANNED_STATEMENTS);
