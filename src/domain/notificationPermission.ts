@@ -4,13 +4,16 @@ export interface NotificationPermission {
   canAskAgain: boolean;
 }
 
-/**
- * True when only the system settings can grant the permission. Android 13 reports a permission
- * that was never requested exactly like one that was refused once, hence `hasRequestedPermission`.
- */
-export function isPermissionBlocked(
+/** `blocked` means that the user has to go to the system settings. */
+export type PermissionStatus = 'granted' | 'undetermined' | 'blocked';
+
+/** Android 13 reports a permission that was never requested exactly like one refused once. */
+export function getPermissionStatus(
   { isGranted, canAskAgain }: NotificationPermission,
   hasRequestedPermission: boolean,
-): boolean {
-  return !isGranted && (hasRequestedPermission || !canAskAgain);
+): PermissionStatus {
+  if (isGranted) {
+    return 'granted';
+  }
+  return hasRequestedPermission || !canAskAgain ? 'blocked' : 'undetermined';
 }

@@ -8,7 +8,7 @@ export interface ZonedNow {
   timeZone: string;
 }
 
-export interface Recurrence extends Pick<NotificationSetting, 'time' | 'frequency'> {
+interface Recurrence extends Pick<NotificationSetting, 'time' | 'frequency'> {
   /** Any day on which the recurrence falls. It sets the phase and is not a lower bound. */
   recurrenceStartDay: DayKey;
 }

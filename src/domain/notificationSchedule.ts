@@ -16,6 +16,7 @@ import { getActivePlan, getPlanEndDay } from './quota';
 const MAX_PENDING_COUNT = 30;
 const MAX_SETUP_REMINDER_COUNT = 3;
 const FEEDBACK_DAY_COUNT = 7;
+const ONBOARDING_REMINDER_TIME = '10:00';
 const EPOCH_DAY: DayKey = '1970-01-01';
 
 export type NotificationMessage =
@@ -26,7 +27,7 @@ export type NotificationMessage =
 
 export type PlannedNotification = NotificationMessage & Occurrence;
 
-export interface OccurrenceContext extends ZonedNow, Pick<PlanHistory, 'plans' | 'pauses'> {}
+interface OccurrenceContext extends ZonedNow, Pick<PlanHistory, 'plans' | 'pauses'> {}
 
 export interface ScheduleInput extends ZonedNow, PlanHistory {
   notificationSettings: NotificationSetting[];
@@ -111,14 +112,11 @@ export function planNotifications(input: ScheduleInput): PlannedNotification[] {
     }));
 }
 
-/** The one reminder of "Remind me later": tomorrow, at `time`. */
-export function planOnboardingReminder(
-  time: string,
-  { now, timeZone }: ZonedNow,
-): PlannedNotification {
+/** The one reminder of "Remind me later". */
+export function planOnboardingReminder({ now, timeZone }: ZonedNow): PlannedNotification {
   const tomorrow = addDays(getDayKey(now, timeZone), 1);
   return {
-    ...getOccurrence(tomorrow, time, timeZone),
+    ...getOccurrence(tomorrow, ONBOARDING_REMINDER_TIME, timeZone),
     family: 'setup',
     reason: 'onboardingUnfinished',
   };

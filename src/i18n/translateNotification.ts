@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { NotificationFamily } from '../domain/model';
 import type { NotificationMessage } from '../domain/notificationSchedule';
 
 /** A count of zero gets a neutral line instead of the figure. */
@@ -27,4 +28,13 @@ export function translateNotification(
       return { title, body: lines[message.sequenceNumber % lines.length] ?? lines[0] };
     }
   }
+}
+
+/** The names under which Android lists the families in the system settings. */
+export function translateChannelNames(t: TFunction): Record<NotificationFamily, string> {
+  return {
+    setup: t('notifications.families.setup.name'),
+    feedback: t('notifications.families.feedback.name'),
+    encouragement: t('notifications.families.encouragement.name'),
+  };
 }

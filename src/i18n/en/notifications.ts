@@ -45,7 +45,11 @@ export const notifications = {
   timeLabel: '{{family}}, time',
   frequencyLabel: '{{family}}, frequency',
   frequencies: { daily: 'Daily', every2days: 'Every 2 days', weekly: 'Weekly' },
-  nextDelivery: 'Next: {{day}}',
+  nextDelivery: {
+    today: 'The next one comes today.',
+    tomorrow: 'The next one comes tomorrow.',
+    later: 'The next one comes on {{weekday}} {{date}}.',
+  },
   localOnly: 'Notifications are prepared on your phone. Nothing goes through a server.',
   blocked: {
     title: 'Notifications are blocked',

@@ -46,7 +46,11 @@ export const notifications: typeof english = {
   timeLabel: '{{family}}, heure',
   frequencyLabel: '{{family}}, fréquence',
   frequencies: { daily: 'Chaque jour', every2days: 'Un jour sur 2', weekly: 'Chaque semaine' },
-  nextDelivery: 'Prochaine : {{day}}',
+  nextDelivery: {
+    today: 'La prochaine arrive aujourd’hui.',
+    tomorrow: 'La prochaine arrive demain.',
+    later: 'La prochaine arrive {{weekday}} {{date}}.',
+  },
   localOnly: 'Les notifications sont préparées sur votre téléphone. Rien ne passe par un serveur.',
   blocked: {
     title: 'Les notifications sont bloquées',
