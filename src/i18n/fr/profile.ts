@@ -1,3 +1,119 @@
 import type { profile as english } from '../en/profile';
 
-export const profile: typeof english = {};
+export const profile: typeof english = {
+  sections: { smoking: 'Votre consommation', preferences: 'Préférences', data: 'Vos données' },
+  summary: {
+    title: 'Votre programme',
+    since: 'Depuis le {{date}}',
+    edit: 'Modifier votre programme',
+    startedFrom: 'Départ',
+    weeks: 'Semaines',
+  },
+  reasons: 'Mes raisons',
+  copingPlans: 'Mes stratégies',
+  notifications: {
+    title: 'Notifications',
+    enabledCount_one: '{{count}} activée',
+    enabledCount_other: '{{count}} activées',
+    off: 'Aucune',
+  },
+  backup: {
+    title: 'Sauvegarder et restaurer',
+    lastCreated: 'Dernière sauvegarde créée le {{date}}',
+    neverCreated: 'Aucune sauvegarde créée',
+  },
+  report: 'Rapport pour mon médecin',
+  language: { title: 'Langue', system: 'Système', fr: 'Français', en: 'English' },
+  theme: { title: 'Thème', system: 'Système', light: 'Clair', dark: 'Sombre' },
+  plan: {
+    title: 'Votre programme',
+    startFrom: 'Point de départ',
+    weeksFromToday: 'Semaines à partir d’aujourd’hui',
+    previewTitle: 'Votre objectif du jour',
+    pastDaysNote: 'Tout changement commence aujourd’hui. Les jours passés gardent leur objectif.',
+    endsPauseNote: 'Enregistrer un changement met aussi fin au palier.',
+    startNew: 'Commencer un nouveau programme',
+    saved: 'Votre nouveau programme commence aujourd’hui',
+  },
+  pause: {
+    title: 'Faire un palier',
+    body: 'Restez quelque temps à {{quota}} par jour. Votre programme reprendra là où il en était.',
+    start: 'Palier de {{count}} jours',
+    started: 'Votre palier commence',
+    runningTitle: 'Palier en cours',
+    runningBody:
+      'Votre objectif reste à {{quota}} par jour pendant {{count}} jours à compter du {{date}}, puis votre programme reprend.',
+    end: 'Mettre fin au palier',
+    ended: 'Votre programme reprend',
+  },
+  baseline: {
+    title: 'Avant de commencer',
+    value: '{{count}} par jour',
+    question: 'Combien en fumiez-vous par jour ?',
+    note: 'Vos économies sont calculées à partir de ce nombre. Il ne change pas votre objectif du jour.',
+    offerTitle: 'Repartir de {{count}} par jour ?',
+    offerBody:
+      'Ce nouveau nombre est enregistré. Votre objectif du jour reste à {{quota}}, sauf si vous modifiez votre programme.',
+    offerAccept: 'Modifier mon programme',
+    offerDecline: 'Garder mon programme',
+  },
+  pack: {
+    title: 'Paquet',
+    value: '{{price}} les {{size}}',
+    relabelNote: 'Changer de devise ne change que le symbole : vos montants ne sont pas convertis.',
+  },
+  scope: {
+    title: 'À partir de quand ?',
+    fromToday: 'Dès aujourd’hui',
+    fromStart: 'Corriger depuis le début',
+    fromTodayHint: 'Les jours passés gardent leurs économies.',
+    fromStartHint:
+      'Pour une erreur de saisie : ce que vous avez modifié remplace toutes les anciennes valeurs, et vos économies passées sont recalculées.',
+  },
+  history: { title: 'Historique', since: 'À partir du {{date}}' },
+  triggers: {
+    title: 'Déclencheurs',
+    custom: 'Les vôtres ({{count}} sur {{max}})',
+    empty: 'Ajoutez ce qui vous donne envie de fumer, comme la voiture ou le téléphone.',
+    archived: 'Archivés',
+    archivedNote: 'Ils restent dans votre historique, mais ne vous sont plus proposés.',
+    builtIn: 'Toujours proposés',
+    addTitle: 'Ajouter un déclencheur',
+    renameTitle: 'Renommer ce déclencheur',
+    renameHint: 'Le nouveau nom apparaîtra aussi dans votre historique.',
+    nameLabel: 'Nom',
+    rename: 'Renommer {{label}}',
+    archive: 'Archiver {{label}}',
+    restore: 'Rétablir',
+    restoreLabel: 'Rétablir {{label}}',
+    archiveDone: 'Déclencheur archivé',
+    restoreDone: 'Déclencheur rétabli',
+  },
+  about: {
+    title: 'À propos et avis de santé',
+    version: 'Calando, version {{version}}',
+    tagline: 'En musique, calando veut dire de plus en plus doux, de plus en plus lent.',
+    privacy: 'Votre vie privée',
+    storageTitle: 'Ce qui est conservé',
+    storageBody:
+      'Votre programme, votre journal et vos réglages, sur ce téléphone uniquement. Calando ne contacte aucun serveur, ne contient aucun traceur et prépare ses notifications sur place.',
+    sharingTitle: 'Ce qui quitte votre téléphone',
+    sharingBody:
+      'Seulement les sauvegardes, exports et rapports que vous créez et partagez vous-même. Toute personne qui détient un tel fichier peut le lire.',
+    erasingTitle: 'Comment tout supprimer',
+    erasingBody:
+      'Dans Profil, « Effacer toutes les données » vide entièrement l’application. Les fichiers déjà partagés restent là où vous les avez mis.',
+  },
+  erase: {
+    title: 'Effacer toutes les données',
+    question: 'Effacer toutes vos données ?',
+    body: 'Votre programme, votre journal, vos déclencheurs, vos raisons et vos réglages seront définitivement supprimés de ce téléphone.',
+    word: 'EFFACER',
+    prompt: 'Saisissez {{word}} pour confirmer',
+    mismatch: 'Ce n’est pas le mot {{word}}. Rien n’a été effacé.',
+    confirm: 'Tout effacer',
+    done: 'Toutes vos données sont effacées',
+    cleanupFailed:
+      'Votre journal est effacé, mais des traces peuvent rester sur ce téléphone. Désinstaller Calando les supprime.',
+  },
+};

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING_SCALE } from '../../constants/layout';
+import { AppText } from '../common/AppText';
+import { SegmentedControl } from '../common/SegmentedControl';
+
+interface LabeledSegmentsProps<Value> {
+  label: string;
+  values: readonly Value[];
+  getValueLabel: (value: Value) => string;
+  value: Value;
+  onChange: (value: Value) => unknown;
+}
+
+/** A `SegmentedControl` under its visible label. */
+export function LabeledSegments<Value extends string>(props: LabeledSegmentsProps<Value>) {
+  const { label, values, getValueLabel, ...controlProps } = props;
+  const options = values.map((value) => ({ value, label: getValueLabel(value) }));
+  return (
+    <View style={styles.field}>
+      <AppText preset="bodyStrong" aria-hidden>
+        {label}
+      </AppText>
+      <SegmentedControl {...controlProps} accessibilityLabel={label} options={options} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACING_SCALE.sm } });

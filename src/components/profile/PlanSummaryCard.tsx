@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { daysInWeek } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING_SCALE } from '../../constants/layout';
+import { getActivePlan } from '../../domain/quota';
+import { useAppState } from '../../hooks/useAppStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import { ActionButton } from '../common/ActionButton';
+import { AppLogo } from '../common/AppLogo';
+import { AppText } from '../common/AppText';
+import { Divider } from '../common/Divider';
+import { MetricRow } from '../common/MetricRow';
+import { SurfaceCard } from '../common/SurfaceCard';
+
+export function PlanSummaryCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDayAndMonth, formatDecimal } = useFormatters();
+  const { plans, todayKey } = useAppState(({ plans, todayKey }) => ({ plans, todayKey }));
+  const plan = getActivePlan(plans, todayKey);
+  return (
+    <SurfaceCard>
+      <View style={styles.header}>
+        <AppLogo size={46} />
+        <View style={styles.titles}>
+          <AppText role="heading" preset="subheading">
+            {t('profile.summary.title')}
+          </AppText>
+          <AppText preset="caption" color="textSecondary">
+            {t('profile.summary.since', { date: formatDayAndMonth(plan.startDate) })}
+          </AppText>
+        </View>
+        <ActionButton
+          label={t('common.edit')}
+          accessibilityLabel={t('profile.summary.edit')}
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('PlanForm')}
+        />
+      </View>
+      <Divider />
+      <MetricRow
+        metrics={[
+          { label: t('profile.summary.startedFrom'), value: String(plan.baselinePerDay) },
+          { label: t('common.fields.target'), value: String(plan.targetPerDay) },
+          { label: t('profile.summary.weeks'), value: formatDecimal(plan.lengthDays / daysInWeek) },
+        ]}
+      />
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING_SCALE.md },
+  titles: { flexGrow: 1, maxWidth: '100%' },
+});
