@@ -1,1 +1,57 @@
-export const coping = {};
+export const coping = {
+  plans: {
+    title: 'Coping plans',
+    introduction:
+      'Decide now what you will do when a trigger comes up. During a craving, you will see the plan that fits the time of day.',
+    heading: {
+      user: 'Your plan: {{trigger}}',
+      suggestion: 'An idea: {{trigger}}',
+      none: 'Your plan: {{trigger}}',
+    },
+    suggestion: 'Suggestion: {{text}}',
+    empty: 'No plan yet. Write one sentence that you can act on.',
+    fieldLabel: 'When it happens, what will you do?',
+    placeholder: 'When…, I…',
+    builtInHint:
+      'One small, concrete action works best. Leave it empty to go back to the suggestion.',
+    customHint: 'One small, concrete action works best.',
+  },
+  suggestions: {
+    stress: 'When I feel stressed, I take five slow breaths and drop my shoulders.',
+    coffee: 'When I have a coffee, I drink it indoors and then brush my teeth.',
+    party: 'When others go out to smoke, I stay inside and start a conversation.',
+    boredom: 'When I am bored, I put on a song and move until it ends.',
+    alcohol: 'When I have a drink, I keep a glass of water in my other hand.',
+    afterMeal: 'When I finish a meal, I get up at once and clear the table.',
+    work: 'When I need a break from work, I walk for five minutes without my pack.',
+    other: 'When a craving catches me off guard, I wait ten minutes before I decide.',
+  },
+  reasons: {
+    title: 'My reasons',
+    introduction: 'Your own words, shown to you during a craving.',
+    emptyTitle: 'Why do you want to smoke less?',
+    emptyBody: 'Write up to five short reasons. They will be there for you during a craving.',
+    add: 'Add a reason',
+    edit: 'Edit your reason',
+    limit: 'You have all five. Edit or delete one to make room for another.',
+    fieldLabel: 'Your reason',
+    placeholder: 'A person, a project, a feeling…',
+    hint: 'Keep it short and personal.',
+    delete: 'Delete this reason',
+    deleted: 'Reason deleted',
+  },
+  card: {
+    reason: 'Your reason',
+    tip: 'Something to try',
+    label: '{{heading}}. {{text}}',
+    nextHint: 'Shows the next card',
+  },
+  tips: {
+    walk: 'Take a short walk, even just around the room.',
+    water: 'Drink a glass of water, one sip at a time.',
+    hands: 'Give your hands something to do.',
+    room: 'Move to another room, or open a window.',
+    message: 'Send a message to someone you like.',
+    senses: 'Name five things that you can see around you.',
+  },
+};

@@ -14,6 +14,9 @@ export const errors = {
     targetAboveStart: 'The target cannot be above your starting point.',
     labelEmpty: 'Type a name.',
     labelTooLong: 'Use 24 characters or fewer.',
+    copingPlanTooLong: 'Use 140 characters or fewer.',
+    reasonEmpty: 'Write a few words.',
+    reasonTooLong: 'Use 80 characters or fewer.',
     triggerLimit: 'You already have 20 of your own. Archive one in Profile to make room.',
   },
   loadFailed: {

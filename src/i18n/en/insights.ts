@@ -1,1 +1,82 @@
-export const insights = {};
+export const insights = {
+  week: {
+    title: 'Last 7 days',
+    reduction: '{{percent}} fewer',
+    reductionDetail: '{{average}} a day, down from {{baseline}} at the start.',
+    average: '{{average}} a day',
+    averageDetail: 'You started at {{baseline}} a day. Every week is a new one.',
+    previous: 'The week before: {{average}} a day.',
+    pendingTitle: 'Your week, soon',
+    pendingDetail:
+      'Your daily average appears once {{minimum}} full days are logged. So far: {{logged}} of {{minimum}}.',
+  },
+  heatmap: {
+    title: 'When you smoke',
+    peak: {
+      weekdays: 'Most often on weekdays, from {{start}} to {{end}}.',
+      weekends: 'Most often at weekends, from {{start}} to {{end}}.',
+      anyDay: 'Most often from {{start}} to {{end}}.',
+    },
+    pending:
+      'Your busiest hours appear here once {{cigaretteCount}} cigarettes are logged with their time, over at least {{dayCount}} days.',
+    label: 'Cigarettes by day of the week and time of day. {{period}}. {{summary}}',
+    period: 'Last {{count}} days',
+    fewer: 'Fewer',
+    more: 'More',
+  },
+  topTrigger: {
+    subtitle: 'Your most frequent trigger in the last {{count}} days',
+    edit: 'Edit your plan: {{trigger}}',
+    pendingTitle: 'A plan for your top trigger',
+    pendingBody:
+      'Once you have picked the same trigger {{count}} times, its coping plan appears here.',
+    showAll: 'All coping plans',
+  },
+  calendar: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    previousYear: 'A year earlier',
+    nextYear: 'A year later',
+    legend: { withinQuota: 'Within goal', overQuota: 'Over', unlogged: 'Not logged' },
+    pending: 'Each day gets its mark once it is over.',
+    day: {
+      withinQuota: '{{day}}, {{smoked}} of {{quota}}, within your goal',
+      smokeFree: '{{day}}, smoke-free',
+      overQuota: '{{day}}, {{smoked}} of {{quota}}, over your goal',
+      noQuota: '{{day}}, {{smoked}} logged, before your plan',
+      unlogged: '{{day}}, not logged, catch up',
+      today: '{{day}}, {{smoked}} of {{quota}} so far',
+    },
+  },
+  milestones: {
+    title: 'Milestones',
+    showAll: 'See all',
+    showAllLabel: 'See all milestones',
+    summary: '{{reached}} of {{total}} reached',
+    explanation:
+      'Each full day adds to your totals the next morning. A hard day never takes a milestone away.',
+    reached: 'Reached',
+    progress: '{{progress}} of {{threshold}}',
+    newTitle_one: 'A new milestone',
+    newTitle_other: '{{count}} new milestones',
+    acknowledge: 'Got it',
+    metrics: {
+      resistedCount: 'Cravings overcome',
+      avoidedCount: 'Cigarettes avoided',
+      savedCents: 'Money saved',
+      withinQuotaDayCount: 'Days within your goal',
+      smokeFreeDayCount: 'Smoke-free days',
+    },
+  },
+  totals: {
+    resistedCount_one: '{{value}} craving overcome',
+    resistedCount_other: '{{value}} cravings overcome',
+    avoidedCount_one: '{{value}} cigarette avoided',
+    avoidedCount_other: '{{value}} cigarettes avoided',
+    savedCents: '{{value}} saved',
+    withinQuotaDayCount_one: '{{value}} day within goal',
+    withinQuotaDayCount_other: '{{value}} days within goal',
+    smokeFreeDayCount_one: '{{value}} smoke-free day',
+    smokeFreeDayCount_other: '{{value}} smoke-free days',
+  },
+};

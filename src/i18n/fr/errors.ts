@@ -16,6 +16,9 @@ export const errors: typeof english = {
     targetAboveStart: 'La cible ne peut pas dépasser votre point de départ.',
     labelEmpty: 'Saisissez un nom.',
     labelTooLong: 'Utilisez 24 caractères au plus.',
+    copingPlanTooLong: 'Utilisez 140 caractères au plus.',
+    reasonEmpty: 'Écrivez quelques mots.',
+    reasonTooLong: 'Utilisez 80 caractères au plus.',
     triggerLimit: 'Vous en avez déjà créé 20. Archivez-en un dans Profil pour faire de la place.',
   },
   loadFailed: {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/common/ActionButton';
 import { TextLink } from '../../components/common/TextLink';
+import { CopingCardDeck } from '../../components/coping/CopingCardDeck';
 import { BreathingCircle } from '../../components/craving/BreathingCircle';
 import { CravingCountdown } from '../../components/craving/CravingCountdown';
 import { CravingFrame } from '../../components/craving/CravingFrame';
@@ -60,6 +61,7 @@ export function CravingScreen({ navigation }: RootScreenProps<'Craving'>) {
         <CravingStage title={t('craving.title')} subtitle={t('craving.subtitle')}>
           <BreathingCircle endAt={endAt} />
           <CravingCountdown endAt={endAt} onEnd={stopTimer} />
+          <CopingCardDeck startedAt={startedAt} />
         </CravingStage>
       </CravingFrame>
     );

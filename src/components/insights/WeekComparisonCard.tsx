@@ -1,0 +1,108 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ACCENT_GRADIENT, ACCENT_SHADOW, CRAVING_COLORS } from '../../constants/colors';
+import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
+import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
+import { MIN_COMPLETED_DAY_COUNT, type WeekComparison } from '../../domain/weekComparison';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../common/AppText';
+
+function useComparisonTexts(comparison: WeekComparison): { headline: string; detail: string } {
+  const { t } = useTranslation();
+  const { formatDecimal, formatPercent } = useFormatters();
+  const { average, baselinePerDay, reductionPercent, completedDayCount } = comparison;
+  if (average === null) {
+    const sample = { logged: completedDayCount, minimum: MIN_COMPLETED_DAY_COUNT };
+    return {
+      headline: t('insights.week.pendingTitle'),
+      detail: t('insights.week.pendingDetail', sample),
+    };
+  }
+  const wording = reductionPercent > 0 ? 'reduction' : 'average';
+  const values = {
+    average: formatDecimal(average),
+    baseline: baselinePerDay,
+    percent: formatPercent(reductionPercent),
+  };
+  return {
+    headline: t(`insights.week.${wording}`, values),
+    detail: t(`insights.week.${wording}Detail`, values),
+  };
+}
+
+function TotalPill({ text }: { text: string }) {
+  return (
+    <View style={styles.pill}>
+      <AppText preset="captionStrong" color="onAccent">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+export function WeekComparisonCard({ comparison }: { comparison: WeekComparison }) {
+  const { t } = useTranslation();
+  const { formatDecimal, formatMoney } = useFormatters();
+  const { headline, detail } = useComparisonTexts(comparison);
+  const { average, previousAverage, resistedCount, savedCents } = comparison;
+  return (
+    <View style={styles.card}>
+      <LinearGradient
+        colors={ACCENT_GRADIENT}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.gradient}
+      />
+      <AppText role="heading" preset="overline" color="onAccent">
+        {t('insights.week.title')}
+      </AppText>
+      <AppText
+        preset={average === null ? 'title' : 'numeral'}
+        color="onAccent"
+        maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+      >
+        {headline}
+      </AppText>
+      <AppText color="onAccent">{detail}</AppText>
+      {average !== null && previousAverage !== null && (
+        <AppText color="onAccent">
+          {t('insights.week.previous', { average: formatDecimal(previousAverage) })}
+        </AppText>
+      )}
+      <View style={styles.pills}>
+        {resistedCount > 0 && (
+          <TotalPill
+            text={t('insights.totals.resistedCount', {
+              count: resistedCount,
+              value: resistedCount,
+            })}
+          />
+        )}
+        {savedCents > 0 && (
+          <TotalPill text={t('insights.totals.savedCents', { value: formatMoney(savedCents) })} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 2,
+    padding: SPACING_SCALE.xl,
+    borderRadius: CORNER_RADII.card,
+    backgroundColor: ACCENT_GRADIENT[1],
+    boxShadow: ACCENT_SHADOW,
+  },
+  gradient: { position: 'absolute', inset: 0, borderRadius: CORNER_RADII.card },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING_SCALE.sm },
+  pill: {
+    maxWidth: '100%',
+    marginTop: SPACING_SCALE.sm,
+    paddingHorizontal: SPACING_SCALE.md,
+    paddingVertical: 5,
+    borderRadius: CORNER_RADII.control,
+    backgroundColor: CRAVING_COLORS.backgroundGradient[0],
+  },
+});

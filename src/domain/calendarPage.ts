@@ -1,0 +1,104 @@
+/** One month of the quota calendar. A month is identified by its first day. */
+import { daysInWeek } from 'date-fns/constants';
+import { addDays, getUtcMidnight } from './calendar';
+import {
+  isOverQuota,
+  summarizeDays,
+  type DayCounts,
+  type DaySummary,
+  type SummaryContext,
+} from './daySummary';
+import type { DayKey, DayRange } from './model';
+import { listWeekDays } from './weekdays';
+
+/** `noQuota` is a logged day before the first plan. An `inactive` day has nothing to open. */
+export type CalendarStatus =
+  'withinQuota' | 'smokeFree' | 'overQuota' | 'noQuota' | 'unlogged' | 'today' | 'inactive';
+
+export interface CalendarDay extends DaySummary {
+  status: CalendarStatus;
+}
+
+export interface CalendarPage {
+  monthStart: DayKey;
+  /** The first and the last month of the history. */
+  monthRange: DayRange;
+  /** Rows of seven cells. A cell outside the month is null. */
+  weeks: (CalendarDay | null)[][];
+  /** Smoke-free days count as within quota. */
+  totals: Record<'withinQuota' | 'overQuota' | 'unlogged', number>;
+}
+
+export function addMonths(dayKey: DayKey, monthCount: number): DayKey {
+  const date = new Date(getUtcMidnight(getMonthStart(dayKey)));
+  date.setUTCMonth(date.getUTCMonth() + monthCount);
+  return date.toISOString().slice(0, 10);
+}
+
+function getMonthStart(dayKey: DayKey): DayKey {
+  return `${dayKey.slice(0, 7)}-01`;
+}
+
+export function getHistoryMonths(historyStartDay: DayKey, todayKey: DayKey): DayRange {
+  return { startDay: getMonthStart(historyStartDay), endDay: getMonthStart(todayKey) };
+}
+
+/** The days of the month of `dayKey`, or of the nearest month in `monthRange`. */
+export function getPageRange(dayKey: DayKey, monthRange: DayRange): DayRange {
+  const lowerBounded = dayKey < monthRange.startDay ? monthRange.startDay : getMonthStart(dayKey);
+  const startDay = lowerBounded > monthRange.endDay ? monthRange.endDay : lowerBounded;
+  return { startDay, endDay: addDays(addMonths(startDay, 1), -1) };
+}
+
+function getCalendarStatus(day: DaySummary, todayKey: DayKey): CalendarStatus {
+  if (day.dayKey >= todayKey) {
+    return day.dayKey === todayKey ? 'today' : 'inactive';
+  }
+  // Catch-up starts with the first plan, so an unlogged day without a quota cannot be filled in.
+  if (day.quota === null) {
+    return day.isLogged ? 'noQuota' : 'inactive';
+  }
+  if (!day.isLogged) {
+    return 'unlogged';
+  }
+  if (day.isSmokeFree) {
+    return 'smokeFree';
+  }
+  return isOverQuota(day) ? 'overQuota' : 'withinQuota';
+}
+
+interface CalendarPageInput {
+  pageRange: DayRange;
+  monthRange: DayRange;
+  dayCounts: DayCounts[];
+  firstWeekday: number;
+}
+
+export function buildCalendarPage(
+  { pageRange, monthRange, dayCounts, firstWeekday }: CalendarPageInput,
+  context: SummaryContext,
+): CalendarPage {
+  const days = summarizeDays(pageRange, dayCounts, context).map((day) => ({
+    ...day,
+    status: getCalendarStatus(day, context.todayKey),
+  }));
+  const leadingCount = listWeekDays(pageRange.startDay, firstWeekday).indexOf(pageRange.startDay);
+  const weekCount = Math.ceil((leadingCount + days.length) / daysInWeek);
+  const countDays = (...statuses: CalendarStatus[]) =>
+    days.filter(({ status }) => statuses.includes(status)).length;
+  return {
+    monthStart: pageRange.startDay,
+    monthRange,
+    weeks: Array.from({ length: weekCount }, (_, weekIndex) =>
+      Array.from(
+        { length: daysInWeek },
+        (_, columnIndex) => days[weekIndex * daysInWeek + columnIndex - leadingCount] ?? null,
+      ),
+    ),
+    totals: {
+      withinQuota: countDays('withinQuota', 'smokeFree'),
+      overQuota: countDays('overQuota'),
+      unlogged: countDays('unlogged'),
+    },
+  };
+}
