@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import { SPACING_SCALE } from '../../constants/layout';
+import { AppText } from '../common/AppText';
+import { SurfaceCard } from '../common/SurfaceCard';
+
+interface ChartCardProps {
+  title: string;
+  /** The main figure of the range. */
+  value: string;
+  unit?: string;
+  valueColor?: ColorName;
+  /** What the chart shows, in words. */
+  summary: string;
+  children: ReactNode;
+}
+
+export function ChartCard({ title, value, unit, valueColor, summary, children }: ChartCardProps) {
+  return (
+    <SurfaceCard style={styles.card}>
+      <View>
+        <View
+          accessible
+          role="heading"
+          aria-label={[title, value, unit].filter(Boolean).join(' ')}
+          style={styles.header}
+        >
+          <AppText preset="subheading">{title}</AppText>
+          <AppText preset="heading" color={valueColor}>
+            {value}
+            {unit !== undefined && (
+              <AppText preset="caption" color="textSecondary" style={styles.unit}>
+                {` ${unit}`}
+              </AppText>
+            )}
+          </AppText>
+        </View>
+        <AppText preset="caption" color="textSecondary">
+          {summary}
+        </AppText>
+      </View>
+      {children}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING_SCALE.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING_SCALE.sm,
+  },
+  unit: { letterSpacing: 0 },
+});

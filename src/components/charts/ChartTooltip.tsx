@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
+import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { AppText } from '../common/AppText';
+
+interface ChartTooltipProps {
+  title: string;
+  text: string;
+  /** The horizontal position, from 0 to 1. The tooltip never leaves the width of its parent. */
+  position: number;
+}
+
+/** The values of the touched day, above the plot, where the finger does not cover them. */
+export function ChartTooltip({ title, text, position }: ChartTooltipProps) {
+  const styles = useStyles();
+  const textProps = { color: 'surface', maxFontSizeMultiplier: FIXED_SHAPE_FONT_SCALE } as const;
+  return (
+    <View style={styles.track}>
+      <View style={{ flexGrow: position }} />
+      <View style={styles.bubble}>
+        <AppText preset="micro" {...textProps}>
+          {title}
+        </AppText>
+        <AppText preset="captionStrong" {...textProps}>
+          {text}
+        </AppText>
+      </View>
+      <View style={{ flexGrow: 1 - position }} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    position: 'absolute',
+    bottom: '100%',
+    width: '100%',
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+  bubble: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING_SCALE.md,
+    paddingVertical: 6,
+    borderRadius: CORNER_RADII.tile,
+    backgroundColor: colors.text,
+  },
+}));

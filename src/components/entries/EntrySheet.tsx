@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DayEntry } from '../../domain/dayEntries';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { useUndoToast } from '../../hooks/useUndoToast';
+import type { CommittedChange } from '../../store/commit';
+import { deleteDayEntry } from '../../store/historyActions';
+import { ActionButton } from '../common/ActionButton';
+import { BottomSheet } from '../common/BottomSheet';
+import { ButtonRow } from '../common/ButtonRow';
+import { useEntryDescription } from './useEntryDescription';
+
+interface EntrySheetProps {
+  entry: DayEntry;
+  subtitle?: string;
+  /** Resolves to null after an inline error. Omit it for an entry that can only be deleted. */
+  onSave?: () => Promise<CommittedChange | null>;
+  children?: ReactNode;
+}
+
+/** The sheet of one entry. Delete and Save close it and offer Undo. */
+export function EntrySheet({ entry, subtitle, onSave, children }: EntrySheetProps) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const showUndoToast = useUndoToast();
+  // One guard for both buttons, so that pressing the two together writes and goes back once.
+  const runAction = useGuardedAction();
+  const { title } = useEntryDescription(entry);
+
+  async function deleteEntry(): Promise<void> {
+    showUndoToast('tracking.entry.deleted', await deleteDayEntry(store, entry));
+    navigation.goBack();
+  }
+
+  async function saveEntry(): Promise<void> {
+    const committedChange = await onSave?.();
+    if (committedChange) {
+      showUndoToast('tracking.entry.updated', committedChange);
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      subtitle={subtitle}
+      footer={
+        <ButtonRow>
+          <ActionButton
+            label={t('common.delete')}
+            variant="secondary"
+            onPress={() => runAction(deleteEntry)}
+          />
+          {onSave && <ActionButton label={t('common.save')} onPress={() => runAction(saveEntry)} />}
+        </ButtonRow>
+      }
+    >
+      {children}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useAllTimeSavings } from '../../hooks/useAllTimeSavings';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../common/AppText';
+
+export const AllTimeSavingsRow = memo(function AllTimeSavingsRow({ version }: { version: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMoney } = useFormatters();
+  const savedCents = useAllTimeSavings(version);
+  const label = t('tracking.savings.allTime');
+  const value = savedCents === undefined ? '…' : formatMoney(savedCents);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('common.labeledValue', { label, value })}
+      style={styles.row}
+    >
+      <AppText preset="captionStrong" color="success">
+        {label}
+      </AppText>
+      <AppText preset="bodyStrong" color="success">
+        {value}
+      </AppText>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING_SCALE.sm,
+    paddingHorizontal: SPACING_SCALE.md,
+    paddingVertical: SPACING_SCALE.sm,
+    borderRadius: CORNER_RADII.tile,
+    backgroundColor: colors.successSoft,
+  },
+}));

@@ -1,0 +1,79 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/common/ActionButton';
+import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
+import { QueryFallback } from '../../components/common/QueryFallback';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { DayEntryList } from '../../components/entries/DayEntryList';
+import { DayMetricsCard } from '../../components/entries/DayMetricsCard';
+import { canBackfillDay } from '../../domain/backfill';
+import type { DayEntry } from '../../domain/dayEntries';
+import type { DaySummary } from '../../domain/daySummary';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRepositoryQuery } from '../../hooks/useRepositoryQuery';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+import { loadDayEntries, loadDaySummary } from '../../services/storage/trackingQueries';
+
+function DayContent({ day, entries }: { day: DaySummary; entries: DayEntry[] }) {
+  const { t } = useTranslation();
+  if (entries.length > 0) {
+    return <DayEntryList day={day} entries={entries} />;
+  }
+  // Today is the only day that is logged without an entry.
+  return day.isLogged ? (
+    <>
+      <DayMetricsCard day={day} />
+      <EmptyPlaceholder
+        icon="sunny-outline"
+        title={t('today.timeline.empty')}
+        body={t('tracking.detail.emptyToday')}
+      />
+    </>
+  ) : (
+    <EmptyPlaceholder
+      icon="calendar-outline"
+      title={t('tracking.detail.unlogged')}
+      body={t('today.unloggedDays.explanation')}
+    />
+  );
+}
+
+export function DayEntriesScreen({ navigation, route }: RootScreenProps<'DayEntries'>) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { formatLongDay } = useFormatters();
+  const { dayKey } = route.params;
+  const todayKey = useAppState((state) => state.todayKey);
+  const canBackfill = useAppState((state) => canBackfillDay(dayKey, state));
+  const query = useRepositoryQuery(
+    useCallback(
+      async (database) => ({
+        day: await loadDaySummary(database, { ...store.getState(), todayKey }, dayKey),
+        entries: await loadDayEntries(database, dayKey),
+      }),
+      [store, dayKey, todayKey],
+    ),
+  );
+  const hasEntries = Boolean(query.data?.entries.length);
+
+  return (
+    <ScreenFrame
+      header={<ScreenHeader title={formatLongDay(dayKey)} />}
+      footer={
+        canBackfill &&
+        query.data && (
+          <ActionButton
+            label={t(`tracking.detail.${hasEntries ? 'replaceCount' : 'backfill'}`)}
+            variant={hasEntries ? 'secondary' : 'primary'}
+            onPress={() => navigation.navigate('Backfill', { dayKey })}
+          />
+        )
+      }
+      isScrollable={!hasEntries}
+    >
+      {query.data ? <DayContent {...query.data} /> : <QueryFallback query={query} />}
+    </ScreenFrame>
+  );
+}
