@@ -1,3 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { TextLink } from '../common/TextLink';
+
 export function RestoreLink() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <TextLink label={t('backup.restore.title')} onPress={() => navigation.navigate('Restore')} />
+  );
 }

@@ -1,6 +1,6 @@
 import type { PickedFile } from './FileService';
 
-const MAX_FILE_SIZE_BYTES = 50 * 1024 * 1024;
+export const MAX_FILE_SIZE_BYTES = 50 * 1024 * 1024;
 
 /** Each has a user message under `backup.fileRefusals` in the translations. */
 export type FileRefusal = 'tooLarge' | 'notUtf8';

@@ -8,7 +8,7 @@ import type { SqlDatabase } from '../storage/SqlDatabase';
 import { renderReport } from './renderReport';
 import type { ReportInput } from './ReportInput';
 
-export interface ReportOptions extends Omit<ReportInput, 'range' | 'days' | 'ranking'> {
+interface ReportOptions extends Omit<ReportInput, 'range' | 'days' | 'ranking'> {
   period: ReportPeriod;
   triggers: LabeledTrigger[];
 }

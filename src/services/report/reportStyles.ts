@@ -1,14 +1,8 @@
+import { COLOR_TOKENS } from '../../constants/colors';
 import { PAGE_MARGIN_POINTS } from '../files/FileService';
 import { html } from './html';
 
-const COLORS = {
-  text: '#17172E',
-  textSecondary: '#585A76',
-  border: '#E3E3F0',
-  outline: '#82849F',
-  primary: '#5348E0',
-  chartPrimary: '#6C63FF',
-};
+const COLORS = COLOR_TOKENS.light;
 
 /** Marks are borders and strokes, because a print engine may leave backgrounds out. */
 export const REPORT_STYLES = html`<style>
