@@ -4,10 +4,12 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from './useAppStore';
 
+/** Long enough for the progress text to be drawn before a task blocks the JS thread. */
+const RENDER_DELAY_MS = 50;
+
 /**
- * Runs the slow tasks of a screen, each identified by the key of its progress text. The screen
- * disables its controls while `progressKey` is set, and it cannot be closed and reopened meanwhile,
- * so a task never starts twice.
+ * Runs the slow tasks of a screen, each identified by the key of its progress text. A control
+ * ignores presses while its task runs, and the screen cannot be closed, so no task starts twice.
  */
 export function useExclusiveTask() {
   const { t } = useTranslation();
@@ -32,6 +34,7 @@ export function useExclusiveTask() {
     setProgressKey(key);
     device.announceText(t(key));
     try {
+      await new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
       return await task();
     } finally {
       isRunningRef.current = false;

@@ -12,6 +12,7 @@ import { selectDayCounts } from '../services/storage/countQueries';
 import { updateRows } from '../services/storage/statements';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
+import { updateNotificationSetting } from './notificationActions';
 import { showErrorToast } from './toastActions';
 
 export interface RestorePreview {
@@ -58,8 +59,20 @@ export async function previewRestore(
   return { backup, summary: summarizeBackup(backup), replacedDayCount: dayCounts.length };
 }
 
+/** A new phone has not granted the permission yet, so restored reminders would never arrive. */
+async function requestMissingPermission(store: AppStore): Promise<void> {
+  const { notificationSettings, settings } = store.getState();
+  const enabledSetting = notificationSettings.find(({ enabled }) => enabled);
+  const { isGranted } = await store.services.scheduler.getPermission();
+  if (enabledSetting && !settings.areNotificationsOff && !isGranted) {
+    await updateNotificationSetting(store, enabledSetting, { enabled: true });
+  }
+}
+
 /** Replaces all data with `backup`, or changes nothing. */
 export async function restoreBackup(store: AppStore, backup: Backup): Promise<void> {
-  const timeZone = store.services.device.getTimeZone();
+  const { device } = store.services;
+  const timeZone = device.getTimeZone();
   await commitTransaction(store, (database) => replaceWithBackup(database, backup, timeZone));
+  await requestMissingPermission(store).catch(device.logError);
 }

@@ -10,7 +10,7 @@ export const backup = {
   storageAdvice:
     'Keep the file somewhere private, outside this phone. Anyone who has it can read it.',
   tooLarge: 'Your log is over 50 MB, too large for a backup. You can still export it as CSV.',
-  transfer: { title: 'Import and export', rowHint: 'Other apps and spreadsheets' },
+  transferHint: 'Other apps and spreadsheets',
   restore: {
     title: 'Restore a backup',
     rowHint: 'From a Calando backup file',

@@ -1,7 +1,7 @@
 import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
-  title: 'Sauvegarde et restauration',
+  title: 'Sauvegarder et restaurer',
   introTitle: 'Votre journal n’existe que sur ce téléphone',
   introBody:
     'Une sauvegarde réunit votre programme, votre journal et vos réglages dans un fichier, utile si vous changez de téléphone ou le perdez.',
@@ -13,7 +13,7 @@ export const backup: typeof english = {
     'Gardez ce fichier en lieu sûr, hors de ce téléphone. Toute personne qui y a accès peut le lire.',
   tooLarge:
     'Votre journal dépasse 50 Mo, la limite d’une sauvegarde. Vous pouvez toujours l’exporter en CSV.',
-  transfer: { title: 'Importer et exporter', rowHint: 'Autres applications et tableurs' },
+  transferHint: 'Autres applications et tableurs',
   restore: {
     title: 'Restaurer une sauvegarde',
     rowHint: 'Depuis un fichier de sauvegarde Calando',
@@ -58,7 +58,7 @@ export const backup: typeof english = {
     },
     foreign: {
       title: 'Ce n’est pas une sauvegarde Calando',
-      body: 'Le nom d’une sauvegarde commence par « calando-backup ». Pour un fichier d’une autre application ou d’un tableur, passez par Profil, Sauvegarde et restauration, puis Importer et exporter.',
+      body: 'Le nom d’une sauvegarde commence par « calando-backup ». Pour un fichier d’une autre application ou d’un tableur, passez par Profil, Sauvegarder et restaurer, puis Import et export.',
     },
     newerVersion: {
       title: 'Cette sauvegarde vient d’une version plus récente',

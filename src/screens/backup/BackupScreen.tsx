@@ -59,8 +59,8 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>) {
         />
         <ListRow
           icon="swap-vertical-outline"
-          title={t('backup.transfer.title')}
-          subtitle={t('backup.transfer.rowHint')}
+          title={t('importer.title')}
+          subtitle={t('backup.transferHint')}
           onPress={() => navigation.navigate('HistoryTransfer')}
         />
       </ListCard>

@@ -41,9 +41,10 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>) {
   async function confirmRestore(backup: Backup): Promise<void> {
     await runTask('backup.restore.restoring', () => restoreBackup(store, backup));
     showToast(store, 'backup.restore.done');
-    // During onboarding, the new profile replaces the whole navigator instead.
+    // A reset remounts the tabs, which hold results from the replaced data. During onboarding,
+    // the new profile remounts the whole navigator.
     if (hasProfile) {
-      navigation.popTo('Tabs', { screen: 'Today' });
+      navigation.reset({ routes: [{ name: 'Tabs' }] });
     }
   }
 

@@ -1,0 +1,177 @@
+import { screen } from '@testing-library/react-native';
+import type { PickedFile } from '../../../src/services/files/FileService';
+import { BACKUP_FIXTURE_TEXT, editBackupFixture } from '../../support/backupFixture';
+import type { TestOptions, TestServices } from '../../support/createTestServices';
+import { buildCigarettes } from '../../support/entries';
+import { createPickedFile } from '../../support/FakeFileService';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
+
+const ENGLISH_BACKUP = createPickedFile('backup.json', editBackupFixture('profile.language', 'en'));
+const CURRENT_LOG: TestOptions = {
+  now: '2026-03-13T14:30+01:00',
+  cigarettes: buildCigarettes(7, '2026-03-13T09:00+01:00'),
+};
+
+/** A task starts after a short delay, in which its progress is drawn. */
+async function startTask(buttonName: string | RegExp): Promise<void> {
+  await pressButton(buttonName);
+  await advanceTime(100);
+  await advanceTime(0);
+}
+
+async function openBackupScreen(options?: TestOptions): Promise<TestServices> {
+  const services = await renderApp(options);
+  await openTab('Profile');
+  await pressButton(/^Back up and restore/);
+  return services;
+}
+
+async function chooseFile(services: TestServices, file: PickedFile | null): Promise<void> {
+  await pressButton(/^Restore a backup/);
+  services.files.pickedFile = file;
+  await startTask('Choose a file');
+}
+
+describe('backup', () => {
+  test('shares a dated JSON file and shows when it was created', async () => {
+    const { files } = await openBackupScreen();
+    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+
+    await startTask('Create a backup');
+
+    expect(files.sharedTextFiles).toMatchObject([
+      { name: 'calando-backup-2026-03-10.json', mimeType: 'application/json' },
+    ]);
+    expect(screen.getByText('Last created on 10 March at 14:30')).toBeOnTheScreen();
+  });
+
+  test('shows progress, and cannot be started again or left meanwhile', async () => {
+    const { files } = await openBackupScreen();
+    const shareSpy = jest
+      .spyOn(files, 'shareTextFile')
+      .mockReturnValue(new Promise(() => undefined));
+
+    await startTask('Create a backup');
+    await startTask('Preparing your backup…');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Preparing your backup…' })).toBeBusy();
+    expect(shareSpy).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('restore', () => {
+  test('previews the dates and counts, and what it replaces, before any change', async () => {
+    const services = await openBackupScreen(CURRENT_LOG);
+
+    await chooseFile(services, ENGLISH_BACKUP);
+
+    expect(screen.getByText('Backup of 12 March 2026 at 20:30')).toBeOnTheScreen();
+    expect(screen.getByText('Log from 2 March 2026 to 11 March 2026')).toBeOnTheScreen();
+    expect(screen.getByLabelText('cigarettes: 4')).toBeOnTheScreen();
+    expect(screen.getByLabelText('cravings: 3')).toBeOnTheScreen();
+    expect(screen.getByText(/and 1 logged day will be replaced/)).toBeOnTheScreen();
+    expect((await services.readEntries()).cigarettes).toHaveLength(7);
+  });
+
+  test('replaces the data on confirmation and opens Today', async () => {
+    const services = await openBackupScreen(CURRENT_LOG);
+    await chooseFile(services, ENGLISH_BACKUP);
+
+    await startTask('Replace my data');
+
+    expect(screen.getByText('Backup restored')).toBeOnTheScreen();
+    expect(screen.getByLabelText('0 of 18 today')).toBeOnTheScreen();
+  });
+
+  test('from onboarding, opens Today in the language of the backup and schedules its reminders', async () => {
+    const services = await renderApp({ now: CURRENT_LOG.now, profile: null });
+    await chooseFile(services, createPickedFile('backup.json', BACKUP_FIXTURE_TEXT));
+
+    await startTask('Restore this backup');
+
+    expect(screen.getByRole('tab', { name: 'Aujourd’hui' })).toBeSelected();
+    expect(services.scheduler.pending[0]).toMatchObject({
+      family: 'encouragement',
+      deliverAt: Date.parse('2026-03-14T08:30+01:00'),
+    });
+  });
+
+  test('a failed write keeps the data and the preview', async () => {
+    const services = await openBackupScreen(CURRENT_LOG);
+    await chooseFile(services, ENGLISH_BACKUP);
+    services.database.setWritesFailing(true);
+
+    await startTask('Replace my data');
+
+    expect(screen.getByText(/That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Replace my data' })).toBeOnTheScreen();
+    expect((await services.readEntries()).cigarettes).toHaveLength(7);
+  });
+
+  test('a cancelled picker leaves the screen as it was', async () => {
+    await chooseFile(await renderApp({ profile: null }), null);
+    expect(screen.getByRole('heading', { name: 'Pick up where you were' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['This file is empty', createPickedFile('a.json', '')],
+    ['This backup is incomplete', createPickedFile('a.json', BACKUP_FIXTURE_TEXT.slice(0, 900))],
+    ['This is not a Calando backup', createPickedFile('a.csv', 'date,count')],
+    [
+      'This backup is from a newer version',
+      createPickedFile('a.json', editBackupFixture('version', 2)),
+    ],
+    ['This backup is damaged', createPickedFile('a.json', editBackupFixture('plans', []))],
+    ['This file is over 50 MB', { ...ENGLISH_BACKUP, sizeBytes: 60_000_000 }],
+    ['This file cannot be read', createPickedFile('a.jpg', Uint8Array.of(0xff, 0xd8))],
+  ])('refuses with "%s" and changes nothing', async (title, file) => {
+    const services = await renderApp({ profile: null });
+
+    await chooseFile(services, file);
+
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(services.device.announcements.at(-1)).toContain(title);
+    expect((await services.readStoredState()).profile).toBeNull();
+  });
+});
+
+describe('report', () => {
+  async function openReportScreen(): Promise<TestServices> {
+    const services = await renderApp({ profile: { startDate: '2025-06-01' } });
+    await openTab('Profile');
+    await pressButton(/^Report for my doctor/);
+    return services;
+  }
+
+  test('shares a PDF of the chosen period', async () => {
+    const { files } = await openReportScreen();
+
+    await pressControl('radio', '30 days');
+    await startTask('Create the PDF');
+
+    expect(files.sharedPdfs).toEqual([
+      {
+        name: 'calando-report-2026-03-10.pdf',
+        html: expect.stringContaining('9 February 2026 to 10 March 2026'),
+      },
+    ]);
+  });
+
+  test('a failure to print shows an error and allows another try', async () => {
+    const { files } = await openReportScreen();
+    jest.spyOn(files, 'sharePdf').mockRejectedValueOnce(new Error('Print failed'));
+
+    await startTask('Create the PDF');
+    expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+
+    await startTask('Create the PDF');
+    expect(files.sharedPdfs).toHaveLength(1);
+  });
+});
