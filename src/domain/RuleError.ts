@@ -1,5 +1,6 @@
 /** Each code has a user message under `errors.rules` in the translations. */
-export type RuleErrorCode = 'dailyLimit' | 'futureTime' | 'dayOutOfRange' | 'invalidInput';
+export type RuleErrorCode =
+  'dailyLimit' | 'futureTime' | 'dayOutOfRange' | 'invalidInput' | 'clockSetBack' | 'triggerLimit';
 
 /** A write that a product rule refuses. Nothing was stored. */
 export class RuleError extends Error {

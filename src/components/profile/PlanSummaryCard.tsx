@@ -3,22 +3,24 @@ import { daysInWeek } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
+import { findRunningPause } from '../../domain/planPause';
 import { getActivePlan } from '../../domain/quota';
-import { useAppState } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useQuotaHistory } from '../../hooks/useQuotaHistory';
 import { ActionButton } from '../common/ActionButton';
 import { AppLogo } from '../common/AppLogo';
 import { AppText } from '../common/AppText';
 import { Divider } from '../common/Divider';
 import { MetricRow } from '../common/MetricRow';
+import { StatusPill } from '../common/StatusPill';
 import { SurfaceCard } from '../common/SurfaceCard';
 
 export function PlanSummaryCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndMonth, formatDecimal } = useFormatters();
-  const { plans, todayKey } = useAppState(({ plans, todayKey }) => ({ plans, todayKey }));
-  const plan = getActivePlan(plans, todayKey);
+  const { history, todayKey } = useQuotaHistory();
+  const plan = getActivePlan(history.plans, todayKey);
   return (
     <SurfaceCard>
       <View style={styles.header}>
@@ -39,6 +41,9 @@ export function PlanSummaryCard() {
           onPress={() => navigation.navigate('PlanForm')}
         />
       </View>
+      {findRunningPause(history.pauses, todayKey) && (
+        <StatusPill icon="pause" tone="success" text={t('profile.pause.runningTitle')} />
+      )}
       <Divider />
       <MetricRow
         metrics={[

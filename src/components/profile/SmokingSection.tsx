@@ -2,21 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getLatestSavingsPeriod } from '../../domain/savings';
 import { useAppState } from '../../hooks/useAppStore';
-import { useFormatters } from '../../hooks/useFormatters';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionTitle } from '../common/SectionTitle';
+import { useSavingsLabels } from './useSavingsLabels';
 
 export function SmokingSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useFormatters();
+  const { formatBaseline, formatPack } = useSavingsLabels();
   const { savingsPeriods, triggerCount, reasonCount } = useAppState((state) => ({
     savingsPeriods: state.savingsPeriods,
     triggerCount: state.triggers.filter(({ archived }) => !archived).length,
     reasonCount: state.reasons.length,
   }));
-  const { baselinePerDay, packPriceCents, packSize } = getLatestSavingsPeriod(savingsPeriods);
+  const latestPeriod = getLatestSavingsPeriod(savingsPeriods);
   return (
     <>
       <SectionTitle title={t('profile.sections.smoking')} />
@@ -24,13 +24,13 @@ export function SmokingSection() {
         <ListRow
           icon="speedometer-outline"
           title={t('profile.baseline.title')}
-          value={t('profile.baseline.value', { count: baselinePerDay })}
+          value={formatBaseline(latestPeriod)}
           onPress={() => navigation.navigate('BaselineForm')}
         />
         <ListRow
           icon="wallet-outline"
           title={t('profile.pack.title')}
-          value={t('profile.pack.value', { price: formatMoney(packPriceCents), size: packSize })}
+          value={formatPack(latestPeriod)}
           onPress={() => navigation.navigate('PackForm')}
         />
         <ListRow

@@ -6,12 +6,16 @@ export const errors = {
     futureTime: 'That time is still to come. Choose an earlier one.',
     dayOutOfRange: 'Choose a day between the start of your plan and yesterday.',
     invalidInput: 'Please check what you entered.',
+    clockSetBack:
+      'Your phone’s date is earlier than your last change. Check the date, or try again later.',
+    triggerLimit: 'You already have 20 of your own. Archive one to make room.',
   },
   fields: {
     wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
     price: 'Enter a price from 0.01 to 100, with up to two decimals.',
     targetNotBelowBaseline: 'Choose a target below what you smoke now.',
     targetAboveStart: 'The target cannot be above your starting point.',
+    labelDuplicate: 'You already have a trigger with this name.',
     labelEmpty: 'Type a name.',
     labelTooLong: 'Use 24 characters or fewer.',
     copingPlanTooLong: 'Use 140 characters or fewer.',

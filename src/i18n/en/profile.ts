@@ -35,12 +35,11 @@ export const profile = {
   },
   pause: {
     title: 'Hold my goal',
-    body: 'Stay at {{quota}} a day for a while. Your plan then picks up where it paused.',
+    body: 'Stay at {{quota}} a day a little longer. Your plan then picks up where it paused.',
     start: 'Hold for {{count}} days',
-    started: 'Your goal is on hold',
+    started: 'Your goal stays the same for {{count}} more days',
     runningTitle: 'Your goal is on hold',
-    runningBody:
-      'It stays at {{quota}} a day for {{count}} days from {{date}}, then your plan carries on.',
+    runningBody: 'For {{count}} days from {{date}}. Your plan then picks up where it paused.',
     end: 'End the hold',
     ended: 'Your plan carries on',
   },

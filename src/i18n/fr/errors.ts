@@ -8,12 +8,16 @@ export const errors: typeof english = {
     futureTime: 'Cette heure n’est pas encore passée. Choisissez-en une plus tôt.',
     dayOutOfRange: 'Choisissez un jour entre le début de votre programme et hier.',
     invalidInput: 'Veuillez vérifier votre saisie.',
+    clockSetBack:
+      'La date de votre téléphone précède votre dernière modification. Vérifiez-la, ou réessayez plus tard.',
+    triggerLimit: 'Vous en avez déjà 20. Archivez-en un pour faire de la place.',
   },
   fields: {
     wholeNumber: 'Saisissez un nombre entier de {{min}} à {{max}}.',
     price: 'Saisissez un prix de 0,01 à 100, avec deux décimales au plus.',
     targetNotBelowBaseline: 'Choisissez une cible inférieure à votre consommation actuelle.',
     targetAboveStart: 'La cible ne peut pas dépasser votre point de départ.',
+    labelDuplicate: 'Un déclencheur porte déjà ce nom.',
     labelEmpty: 'Saisissez un nom.',
     labelTooLong: 'Utilisez 24 caractères au plus.',
     copingPlanTooLong: 'Utilisez 140 caractères au plus.',

@@ -38,11 +38,11 @@ export const profile: typeof english = {
   pause: {
     title: 'Faire un palier',
     body: 'Restez quelque temps à {{quota}} par jour. Votre programme reprendra là où il en était.',
-    start: 'Palier de {{count}} jours',
-    started: 'Votre palier commence',
+    start: 'Garder {{count}} jours',
+    started: 'Votre objectif reste le même encore {{count}} jours',
     runningTitle: 'Palier en cours',
     runningBody:
-      'Votre objectif reste à {{quota}} par jour pendant {{count}} jours à compter du {{date}}, puis votre programme reprend.',
+      'Pour {{count}} jours à compter du {{date}}. Votre programme reprendra là où il en était.',
     end: 'Mettre fin au palier',
     ended: 'Votre programme reprend',
   },

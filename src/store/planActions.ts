@@ -1,0 +1,83 @@
+/** Re-planning and pausing. Each rule is checked against the rows that its transaction reads. */
+import type { DayKey, PlanPause } from '../domain/model';
+import { planFormSchema, shouldReplan, type PlanFormValues } from '../domain/planForm';
+import {
+  canStartPause,
+  findRunningPause,
+  isBeforeLatestChange,
+  truncatePause,
+  type PauseDayCount,
+} from '../domain/planPause';
+import { getActivePlan, type QuotaHistory } from '../domain/quota';
+import { RuleError } from '../domain/RuleError';
+import type { SqlDatabase } from '../services/storage/SqlDatabase';
+import {
+  createIdGenerator,
+  deleteRows,
+  insertRows,
+  updateRows,
+} from '../services/storage/statements';
+import { selectStoredState } from '../services/storage/storedState';
+import { commitTransaction } from './commit';
+import type { AppStore } from './createAppStore';
+
+function assertNoLaterChange(history: QuotaHistory, todayKey: DayKey): void {
+  if (isBeforeLatestChange(history, todayKey)) {
+    throw new RuleError('clockSetBack', `A plan or a pause starts after todayKey ${todayKey}`);
+  }
+}
+
+async function truncateRunningPause(database: SqlDatabase, pauses: PlanPause[], todayKey: DayKey) {
+  const pause = findRunningPause(pauses, todayKey);
+  if (!pause) {
+    return;
+  }
+  const elapsedPause = truncatePause(pause, todayKey);
+  await deleteRows(database, 'planPauses', 'startDay', [pause.startDay]);
+  await insertRows(database, 'planPauses', elapsedPause ? [elapsedPause] : []);
+}
+
+/** Resolves to true when a new plan starts today, and to false when `values` change nothing. */
+export function savePlan(store: AppStore, values: PlanFormValues): Promise<boolean> {
+  const { todayKey } = store.getState();
+  return commitTransaction(store, async (database) => {
+    const parameters = planFormSchema.parse(values);
+    const history = await selectStoredState(database);
+    if (!shouldReplan(history, todayKey, parameters)) {
+      return false;
+    }
+    assertNoLaterChange(history, todayKey);
+    await truncateRunningPause(database, history.pauses, todayKey);
+
+    const { id, startDate } = getActivePlan(history.plans, todayKey);
+    if (startDate === todayKey) {
+      await deleteRows(database, 'plans', 'id', [id]);
+    } else {
+      await updateRows(database, 'plans', { supersededAt: todayKey }, { id });
+    }
+    const createId = await createIdGenerator(database);
+    await insertRows(database, 'plans', [
+      { ...parameters, id: createId(), startDate: todayKey, isTargetKept: false },
+    ]);
+    return true;
+  });
+}
+
+export function startPause(store: AppStore, dayCount: PauseDayCount): Promise<void> {
+  const { todayKey } = store.getState();
+  return commitTransaction(store, async (database) => {
+    if (!canStartPause(await selectStoredState(database), todayKey)) {
+      throw new RuleError('invalidInput', `No pause can start on todayKey ${todayKey}`);
+    }
+    await insertRows(database, 'planPauses', [{ startDay: todayKey, dayCount }]);
+  });
+}
+
+export function endPause(store: AppStore): Promise<void> {
+  const { todayKey } = store.getState();
+  return commitTransaction(store, async (database) => {
+    const history = await selectStoredState(database);
+    assertNoLaterChange(history, todayKey);
+    await truncateRunningPause(database, history.pauses, todayKey);
+  });
+}
