@@ -63,7 +63,7 @@ export const PROFILE_STATES: ScreenState[] = [
     navigate: async (app) => {
       await openProfile(app, 'profile.summary.edit');
       await app.page.clock.setFixedTime(new Date('2027-01-25T16:40+01:00'));
-      await app.pressControl('profile.pause.start', 'button', 3);
+      await app.page.locator('body').dispatchEvent('visibilitychange');
       await app.page.getByText(app.t('errors.rules.clockSetBack')).waitFor();
     },
   },
