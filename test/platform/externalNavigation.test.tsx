@@ -1,0 +1,129 @@
+import { act, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { Linking } from 'react-native';
+import { createTestServices } from '../support/createTestServices';
+import {
+  advanceTime,
+  enterText,
+  mountApp,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../support/renderApp';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual<object>('expo-linking'),
+  getLinkingURL: jest.fn(),
+}));
+
+async function openLink(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  act(() => listener({ url }));
+  await advanceTime(0);
+}
+
+const getSelectedTab = () => screen.getByRole('tab', { selected: true });
+
+beforeEach(() => jest.mocked(getLinkingURL).mockReturnValue(null));
+
+describe('a link', () => {
+  test.each(['calando://craving', 'Calando://Craving/?outcome=smoked'])(
+    '%s opens the craving screen and writes nothing',
+    async (url) => {
+      const { readEntries } = await renderApp();
+
+      await openLink(url);
+
+      expect(screen.getByText('Let it pass')).toBeOnTheScreen();
+      expect(await readEntries()).toEqual({ cigarettes: [], cravings: [], smokeFreeDays: [] });
+    },
+  );
+
+  test('calando://craving opens from a cold start, with Today behind it', async () => {
+    jest.mocked(getLinkingURL).mockReturnValue('calando://craving');
+    const { device } = await renderApp();
+    expect(device.isSplashVisible).toBe(false);
+
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('0 of 20 today')).toBeOnTheScreen();
+  });
+
+  test('calando://craving does not restart a running timer', async () => {
+    await renderApp();
+    await openLink('calando://craving');
+    await advanceTime(30_000);
+
+    await openLink('calando://craving');
+
+    expect(screen.getByText('1:30')).toBeOnTheScreen();
+  });
+
+  test('calando://today returns to Today from a pushed screen', async () => {
+    await renderApp();
+    await openTab('Profile');
+    await pressButton(/^Notifications/);
+
+    await openLink('calando://today');
+
+    expect(getSelectedTab()).toHaveAccessibleName('Today');
+  });
+
+  test('an unknown path changes nothing', async () => {
+    await renderApp();
+    await openTab('Profile');
+
+    await openLink('calando://erase');
+
+    expect(getSelectedTab()).toHaveAccessibleName('Profile');
+  });
+
+  test('opens Onboarding before onboarding, and is not replayed after Start', async () => {
+    jest.mocked(getLinkingURL).mockReturnValue('calando://craving');
+    await renderApp({ profile: null });
+    expect(screen.getByLabelText('Step 1 of 4')).toBeOnTheScreen();
+
+    await pressButton('Continue');
+    await enterText('Pack price', '12');
+    await pressButton('Continue');
+    await pressButton('Continue');
+    await pressButton('Start');
+
+    expect(getSelectedTab()).toHaveAccessibleName('Today');
+  });
+});
+
+describe('a tap on a notification', () => {
+  test.each([
+    ['setup', 'Today'],
+    ['feedback', 'Tracking'],
+    ['encouragement', 'Today'],
+  ] as const)('of family %s opens %s', async (family, tabName) => {
+    const { scheduler } = await renderApp();
+    await openTab('Profile');
+
+    act(() => scheduler.simulateTap(family));
+    await advanceTime(0);
+
+    expect(getSelectedTab()).toHaveAccessibleName(tabName);
+  });
+
+  test('opens its screen from a cold start and hides the splash screen', async () => {
+    const services = await createTestServices();
+    services.scheduler.simulateTap('feedback');
+
+    await mountApp(services);
+
+    expect(getSelectedTab()).toHaveAccessibleName('Tracking');
+    expect(services.device.isSplashVisible).toBe(false);
+  });
+
+  test('of the onboarding reminder opens Onboarding', async () => {
+    const services = await createTestServices({ profile: null });
+    services.scheduler.simulateTap('setup');
+
+    await mountApp(services);
+
+    expect(screen.getByLabelText('Step 1 of 4')).toBeOnTheScreen();
+  });
+});
