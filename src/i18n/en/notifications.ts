@@ -35,7 +35,7 @@ const encouragementLines: [string, ...string[]] = [
 export const notifications = {
   title: 'Notifications',
   allOff: 'All off',
-  allOffHint: 'Your choices are kept for when you come back.',
+  allOffHint: 'Your choices are kept for later.',
   families: {
     setup: { name: 'Setup reminders', description: 'When your plan has ended' },
     feedback: { name: 'Feedback on effort', description: 'Your week in numbers' },
@@ -50,7 +50,7 @@ export const notifications = {
     tomorrow: 'The next one comes tomorrow.',
     later: 'The next one comes on {{weekday}} {{date}}.',
   },
-  localOnly: 'Notifications are prepared on your phone. Nothing goes through a server.',
+  localOnly: 'Notifications are prepared on your phone.\nNothing goes through a server.',
   blocked: {
     title: 'Notifications are blocked',
     body: 'Allow them for Calando in your phone’s settings.',

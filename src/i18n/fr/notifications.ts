@@ -38,14 +38,14 @@ export const notifications: typeof english = {
   allOff: 'Tout désactiver',
   allOffHint: 'Vos choix sont conservés pour plus tard.',
   families: {
-    setup: { name: 'Rappels de programme', description: 'Quand votre programme est terminé' },
+    setup: { name: 'Rappels de programme', description: 'À la fin du programme' },
     feedback: { name: 'Point sur vos efforts', description: 'Votre semaine en chiffres' },
     encouragement: { name: 'Encouragements', description: 'Un mot bienveillant' },
   },
   time: 'Heure',
   timeLabel: '{{family}}, heure',
   frequencyLabel: '{{family}}, fréquence',
-  frequencies: { daily: 'Chaque jour', every2days: 'Un jour sur 2', weekly: 'Chaque semaine' },
+  frequencies: { daily: 'Quotidien', every2days: '1 jour sur 2', weekly: 'Hebdo' },
   nextDelivery: {
     today: 'La prochaine arrive aujourd’hui.',
     tomorrow: 'La prochaine arrive demain.',
