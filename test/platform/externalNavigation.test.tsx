@@ -4,12 +4,13 @@ import { Linking } from 'react-native';
 import { createTestServices } from '../support/createTestServices';
 import {
   advanceTime,
-  enterText,
+  enterNumber,
   mountApp,
   openTab,
   pressButton,
   renderApp,
 } from '../support/renderApp';
+import { submitOnboarding } from '../support/submitOnboarding';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual<object>('expo-linking'),
@@ -69,6 +70,17 @@ describe('a link', () => {
     expect(getSelectedTab()).toHaveAccessibleName('Today');
   });
 
+  test('calando://today asks before it leaves a changed form', async () => {
+    await renderApp({ profile: { startDate: '2026-03-02' }, smokeFreeDays: ['2026-03-08'] });
+    await openTab('Tracking');
+    await pressButton('Catch up a day');
+    await enterNumber('How many that day?', 7);
+
+    await openLink('calando://today');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
   test('an unknown path changes nothing', async () => {
     await renderApp();
     await openTab('Profile');
@@ -83,11 +95,7 @@ describe('a link', () => {
     await renderApp({ profile: null });
     expect(screen.getByLabelText('Step 1 of 4')).toBeOnTheScreen();
 
-    await pressButton('Continue');
-    await enterText('Pack price', '12');
-    await pressButton('Continue');
-    await pressButton('Continue');
-    await pressButton('Start');
+    await submitOnboarding();
 
     expect(getSelectedTab()).toHaveAccessibleName('Today');
   });

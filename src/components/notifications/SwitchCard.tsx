@@ -15,16 +15,20 @@ interface SwitchCardProps extends Omit<ComponentProps<typeof ToggleSwitch>, 'acc
   children?: ReactNode;
 }
 
+/** With large text the switch moves under the title, whose longest word needs the full width. */
 export function SwitchCard({ title, subtitle, icon, children, ...switchProps }: SwitchCardProps) {
   const isLargeText = useIsLargeText();
+  const toggleSwitch = <ToggleSwitch accessibilityLabel={title} {...switchProps} />;
   return (
     <SurfaceCard style={styles.card}>
-      <ListRow
-        icon={isLargeText ? undefined : icon}
-        title={title}
-        subtitle={subtitle}
-        trailing={<ToggleSwitch accessibilityLabel={title} {...switchProps} />}
-      />
+      {isLargeText ? (
+        <>
+          <ListRow title={title} subtitle={subtitle} />
+          {toggleSwitch}
+        </>
+      ) : (
+        <ListRow icon={icon} title={title} subtitle={subtitle} trailing={toggleSwitch} />
+      )}
       {switchProps.isOn && children}
     </SurfaceCard>
   );

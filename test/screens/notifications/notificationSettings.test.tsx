@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { listDeliveryTimes, withEnabledFamilies } from '../../support/notifications';
 import { getSwitch, openNotificationSettings } from '../../support/openNotificationSettings';
 import {
-  enterText,
   pickValue,
   pressButton,
   pressControl,
   renderApp,
   restartApp,
 } from '../../support/renderApp';
+import { submitOnboarding } from '../../support/submitOnboarding';
 
 describe('Notification settings', () => {
   test('enabling the first family prompts, then schedules it from tomorrow at 09:00', async () => {
@@ -157,11 +157,7 @@ describe('Remind me later', () => {
   test('Start cancels the reminder', async () => {
     const { scheduler } = await requestReminder();
 
-    await pressButton('Continue');
-    await enterText('Pack price', '12');
-    await pressButton('Continue');
-    await pressButton('Continue');
-    await pressButton('Start');
+    await submitOnboarding();
 
     expect(scheduler.pending).toEqual([]);
   });
