@@ -1,8 +1,8 @@
 /** Chooses the one card that Today shows under the ring. */
 import { addDays } from './calendar';
 import { isOverQuota, type DaySummary } from './daySummary';
-import type { DayKey, StoredState } from './model';
-import { getActivePlan, getFirstPlan, hasPlanEnded } from './quota';
+import type { AppSettings, DayKey } from './model';
+import { getActivePlan, getFirstPlan, hasPlanEnded, type QuotaHistory } from './quota';
 
 /** How many past days Today looks at. */
 export const RECENT_DAY_COUNT = 14;
@@ -11,10 +11,13 @@ const OVER_QUOTA_DAY_COUNT = 3;
 export type TodayNotice =
   { kind: 'planEnded' } | { kind: 'slowerPace' } | { kind: 'unloggedDays'; dayKeys: DayKey[] };
 
-type NoticeContext = Pick<StoredState, 'plans' | 'pauses' | 'settings'> & { todayKey: DayKey };
+interface NoticeContext extends QuotaHistory {
+  settings: Pick<AppSettings, 'unloggedDismissedDay' | 'paceOfferDismissedDay'>;
+  todayKey: DayKey;
+}
 
 /** The unlogged days of `days` since onboarding that the user has not dismissed. */
-export function listUnloggedDays(days: DaySummary[], { plans, settings }: NoticeContext): DayKey[] {
+function listUnloggedDays(days: DaySummary[], { plans, settings }: NoticeContext): DayKey[] {
   const onboardingDay = getFirstPlan(plans).startDate;
   const dismissedDay = settings.unloggedDismissedDay ?? '';
   return days

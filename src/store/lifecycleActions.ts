@@ -13,6 +13,8 @@ export async function syncWithDevice(store: AppStore): Promise<void> {
   const deviceZone = device.getTimeZone();
   const { dayKeyTimeZone } = store.getState().settings;
   if (dayKeyTimeZone !== null && dayKeyTimeZone !== deviceZone) {
+    // A pending Undo would restore entries with day keys of the previous zone.
+    store.setState({ toast: null });
     await commitTransaction(store, (database) => deriveDayKeys(database, deviceZone)).catch(
       device.logError,
     );

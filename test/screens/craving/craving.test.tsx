@@ -1,0 +1,120 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { TestOptions } from '../../support/createTestServices';
+import { buildCigarettes } from '../../support/entries';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  restartApp,
+  resumeAppAt,
+} from '../../support/renderApp';
+
+const NO_ENTRIES = { cigarettes: [], cravings: [], smokeFreeDays: [] };
+
+async function openCraving(options?: TestOptions) {
+  const services = await renderApp(options);
+  await pressButton('I want to smoke');
+  return services;
+}
+
+async function openOutcomes(options?: TestOptions) {
+  const services = await openCraving(options);
+  await pressButton('Skip');
+  return services;
+}
+
+test('locked at 1:30 for 60 s, the timer shows 0:30', async () => {
+  const services = await openCraving({ now: '2026-03-10T14:30+01:00' });
+  await advanceTime(30_000);
+  await resumeAppAt(services, '2026-03-10T14:31:30.500+01:00');
+  expect(screen.getByRole('timer')).toHaveTextContent('0:30');
+});
+
+test('a soft haptic marks each phase', async () => {
+  const { device } = await openCraving();
+  await advanceTime(4000);
+  await advanceTime(6000);
+  expect(device.haptics).toEqual(['soft', 'soft', 'soft']);
+});
+
+test('the screen stays awake only while the timer runs', async () => {
+  const { device } = await openCraving();
+  expect(device.isScreenAwake).toBe(true);
+
+  await pressButton('Skip');
+  expect(device.isScreenAwake).toBe(false);
+});
+
+test('closing without an answer saves nothing', async () => {
+  const { readEntries } = await openOutcomes();
+  await pressButton('Close');
+  expect(await readEntries()).toEqual(NO_ENTRIES);
+});
+
+test('a restart during the timer saves nothing', async () => {
+  const services = await openCraving();
+  await restartApp(services);
+  expect(await services.readEntries()).toEqual(NO_ENTRIES);
+});
+
+test('the duration is the time that the timer ran, not the time until the answer', async () => {
+  const { readEntries } = await openCraving();
+  await advanceTime(45_000);
+  await pressButton('Skip');
+  await advanceTime(20_000);
+  await pressButton('I held on');
+  expect((await readEntries()).cravings).toMatchObject([{ durationSec: 45, outcome: 'resisted' }]);
+});
+
+test('two more minutes stay one craving with the total duration', async () => {
+  const { readEntries } = await openCraving();
+  await advanceTime(120_000);
+  await pressButton('Two more minutes');
+  await advanceTime(30_000);
+  await pressButton('Skip');
+  await pressButton('I held on');
+  expect((await readEntries()).cravings).toMatchObject([{ durationSec: 150 }]);
+});
+
+test('"I held on" is acknowledged, then counted on Today', async () => {
+  await openOutcomes();
+  await pressButton('I held on');
+  expect(screen.getByRole('heading', { name: 'You held on' })).toBeOnTheScreen();
+
+  await pressButton('Done');
+  expect(screen.getByLabelText('Held on: 1')).toBeOnTheScreen();
+});
+
+test('pressing both outcomes together saves one craving', async () => {
+  const { readEntries } = await openOutcomes();
+  fireEvent.press(screen.getByRole('button', { name: 'I held on' }));
+  fireEvent.press(screen.getByRole('button', { name: 'I smoked' }));
+  await advanceTime(0);
+  expect((await readEntries()).cravings).toHaveLength(1);
+});
+
+test('Undo after "I smoked" removes the craving and the cigarette', async () => {
+  const { readEntries } = await openOutcomes();
+  await pressButton('I smoked');
+  await pressButton('Undo');
+  expect(await readEntries()).toEqual(NO_ENTRIES);
+});
+
+test('"I smoked" at 100 saves the craving without a link and shows the limit', async () => {
+  const cigarettes = buildCigarettes(100, '2026-03-10T09:00+01:00');
+  const { readEntries } = await openOutcomes({ cigarettes });
+  await pressButton('I smoked');
+  expect((await readEntries()).cravings).toMatchObject([{ outcome: 'smoked', cigaretteId: null }]);
+  expect(screen.getByText(/^A day holds up to 100 cigarettes/)).toBeOnTheScreen();
+});
+
+test.each(['I held on', 'I smoked'])(
+  'the outcomes stay when "%s" cannot be saved',
+  async (name) => {
+    const { database } = await openOutcomes();
+    database.setWritesFailing(true);
+    await pressButton(name);
+    expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  },
+);
