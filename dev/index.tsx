@@ -6,11 +6,13 @@ import { BrowserDateTimePicker } from './fakes/BrowserDateTimePicker';
 import { createBrowserDevice } from './fakes/createBrowserDevice';
 import { createBrowserFileService } from './fakes/createBrowserFileService';
 import { FakeScheduler } from './fakes/FakeScheduler';
+import { reportFontScale } from './fakes/reportFontScale';
 
 async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   const isPermissionDenied = parameters.get('permission') === 'denied';
-  const device = createBrowserDevice();
+  const device = createBrowserDevice(Number(parameters.get('toastTimeout')));
+  reportFontScale(Number(parameters.get('fontScale') ?? 1));
   const services = {
     repository: await createPreviewRepository(parameters, device.getTimeZone()),
     scheduler: new FakeScheduler(isPermissionDenied ? 'denied' : 'undetermined'),

@@ -49,10 +49,11 @@ export function OnboardingFlowScreen() {
 
   async function goToNextStep(): Promise<void> {
     const fieldNames = STEP_FIELDS[stepIndex] ?? [];
-    const errors = await Promise.all(
-      fieldNames.map(async (fieldName) => form.validateField(fieldName, 'change')),
-    );
-    if (errors.flat().length === 0) {
+    // `validateField` reveals the errors, but its result omits those of a form-level schema.
+    for (const fieldName of fieldNames) {
+      await form.validateField(fieldName, 'change');
+    }
+    if (fieldNames.every((fieldName) => form.getFieldMeta(fieldName)?.isValid)) {
       Keyboard.dismiss();
       setStepIndex(stepIndex + 1);
     }

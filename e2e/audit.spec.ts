@@ -1,0 +1,36 @@
+/** Audits every screen and state in both themes, languages and phone sizes, and at 200% text. */
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { defineStateTests } from './support/defineStateTests';
+import {
+  findBrokenWords,
+  findClippedText,
+  findMissingTranslations,
+  findSmallTargets,
+  findUnnamedControls,
+} from './support/layoutChecks';
+
+async function findWcagViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe needs no second page to merge their results.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    // A covered screen is hidden from screen readers, but a browser keeps it in the tab order.
+    .exclude('[aria-hidden=true]')
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `axe ${id}: ${html}`));
+}
+
+defineStateTests(async ({ page, variantName, consoleErrors }) => {
+  const problems = [
+    ...(await findWcagViolations(page)),
+    ...(await findSmallTargets(page)),
+    ...(await findUnnamedControls(page)),
+    ...(await findClippedText(page)),
+    ...(await findBrokenWords(page)),
+    ...(await findMissingTranslations(page)),
+    ...consoleErrors,
+  ];
+  expect.soft(problems, variantName).toEqual([]);
+});
