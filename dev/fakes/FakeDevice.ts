@@ -17,6 +17,7 @@ export class FakeDevice implements Device {
   isSplashVisible = true;
   appliedTheme: ThemePreference | null = null;
   focusedView: View | null = null;
+  backListener: (() => boolean) | null = null;
 
   private readonly foregroundListeners = new Set<() => void>();
 
@@ -40,6 +41,13 @@ export class FakeDevice implements Device {
     for (const listener of [...this.foregroundListeners]) {
       listener();
     }
+  };
+
+  addBackListener = (listener: () => boolean) => {
+    this.backListener = listener;
+    return () => {
+      this.backListener = null;
+    };
   };
 
   openSettings = () => {

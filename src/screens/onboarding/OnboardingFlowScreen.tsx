@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { RestoreLink } from '../../components/backup/RestoreLink';
 import { ActionButton } from '../../components/common/ActionButton';
 import { FadeInView } from '../../components/common/FadeInView';
@@ -38,13 +38,14 @@ export function OnboardingFlowScreen() {
   });
 
   useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepIndex(Math.max(0, stepIndex - 1));
-        return stepIndex > 0;
-      });
-      return () => subscription.remove();
-    }, [stepIndex]),
+    useCallback(
+      () =>
+        store.services.device.addBackListener(() => {
+          setStepIndex(Math.max(0, stepIndex - 1));
+          return stepIndex > 0;
+        }),
+      [store, stepIndex],
+    ),
   );
 
   async function goToNextStep(): Promise<void> {

@@ -12,6 +12,8 @@ export interface Device {
   getLocale: () => DeviceLocale;
   /** Returns the function that removes `listener`. */
   addForegroundListener: (listener: () => void) => () => void;
+  /** Android's Back button. `listener` returns true when it has handled the press. */
+  addBackListener: (listener: () => boolean) => () => void;
   openSettings: () => Promise<void>;
   playHaptic: (kind: HapticKind) => void;
   /** Returns the function that lets the screen sleep again. */

@@ -5,7 +5,7 @@ import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { AccessibilityInfo, Appearance, AppState } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, BackHandler } from 'react-native';
 import type { DeviceLocale } from '../../domain/locale';
 import type { Device, HapticKind } from './Device';
 
@@ -46,6 +46,10 @@ export function createExpoDevice(): Device {
           listener();
         }
       });
+      return () => subscription.remove();
+    },
+    addBackListener: (listener) => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
       return () => subscription.remove();
     },
     openSettings,

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import {
   advanceTime,
   enterNumber,
@@ -87,10 +86,9 @@ test('Back keeps the typed price', async () => {
 });
 
 test('the Android Back button returns to the previous step', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await goToPaceStep();
+  const { device } = await goToPaceStep();
 
-  act(() => void addListener.mock.lastCall![1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+  act(() => void device.backListener!());
 
   expect(screen.getByLabelText('Step 2 of 4')).toBeOnTheScreen();
 });
