@@ -20,6 +20,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks',
+      testMatch: '*.benchmark.ts',
+      workers: 1,
+      timeout: 0,
+    },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
   ],
   webServer: {
