@@ -49,6 +49,16 @@ export const BACKUP_STATES: ScreenState[] = [
       await chooseFile(app, BACKUP_FIXTURE_TEXT);
     },
   },
+  {
+    name: 'restore-done',
+    query: 'scenario=week-4',
+    navigate: async (app) => {
+      await openBackupScreen(app);
+      await chooseFile(app, editBackupFixture('profile.language', 'system'));
+      await app.pressControl('backup.restore.replace');
+      await app.page.getByText(app.t('backup.restore.done')).waitFor();
+    },
+  },
   ...Object.entries(REFUSED_CONTENTS).map(([cause, content]) => ({
     name: `restore-refused-${cause}`,
     navigate: (app: AppDriver) => chooseFile(app, content),

@@ -1,4 +1,6 @@
 import { previewRestore, restoreBackup, shareBackup } from '../../src/store/backupActions';
+import { addReason } from '../../src/store/copingActions';
+import { savePlan, startPause } from '../../src/store/planActions';
 import { BACKUP_FIXTURE, parseValidBackup } from '../support/backupFixture';
 import { createTestStore } from '../support/createTestStore';
 import { buildCigarette, buildCigarettes } from '../support/entries';
@@ -40,8 +42,12 @@ describe('shareBackup', () => {
 
 test('a backup restores on a new install with the same state and entries', async () => {
   const source = await createTestStore({
+    profile: { startDate: '2026-03-02' },
     cigarettes: [buildCigarette('2026-03-10T09:00+01:00', { triggerIds: ['coffee'] })],
   });
+  await savePlan(source.store, { baselinePerDay: '15', weekCount: '4', targetPerDay: '2' });
+  await startPause(source.store, 3);
+  await addReason(source.store, 'Sleep better');
   await shareBackup(source.store);
   const target = await createTestStore({ profile: null });
 

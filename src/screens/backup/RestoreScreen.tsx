@@ -31,6 +31,10 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>) {
   const isBusy = progressKey !== null;
 
   async function chooseFile(): Promise<void> {
+    // The link of the preview starts a check too, so the button's own guard is not enough.
+    if (isBusy) {
+      return;
+    }
     const file = await store.services.files.pickFile();
     if (file) {
       setResult(null);

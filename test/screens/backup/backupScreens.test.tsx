@@ -115,6 +115,21 @@ describe('restore', () => {
     expect((await services.readEntries()).cigarettes).toHaveLength(7);
   });
 
+  test('no other file can be picked while one is being checked', async () => {
+    const services = await renderApp({ profile: null });
+    await chooseFile(services, ENGLISH_BACKUP);
+    services.files.pickedFile = {
+      ...ENGLISH_BACKUP,
+      readBytes: () => new Promise(() => undefined),
+    };
+    const pickSpy = jest.spyOn(services.files, 'pickFile');
+
+    await startTask('Choose another file');
+    await startTask('Checking the file…');
+
+    expect(pickSpy).toHaveBeenCalledTimes(1);
+  });
+
   test('a cancelled picker leaves the screen as it was', async () => {
     await chooseFile(await renderApp({ profile: null }), null);
     expect(screen.getByRole('heading', { name: 'Pick up where you were' })).toBeOnTheScreen();
