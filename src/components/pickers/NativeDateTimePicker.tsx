@@ -5,12 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { getDayKey, getMinuteOfDay, getTimestamp, NOON_MINUTE_OF_DAY } from '../../domain/calendar';
 import type { DayKey } from '../../domain/model';
-import { useAppState } from '../../hooks/useAppStore';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useColorTokens, useThemeName } from '../../hooks/useColorTokens';
 import { useFormatters } from '../../hooks/useFormatters';
+import { handleActionError } from '../../store/toastActions';
 import type { DateTimePickerProps, PickerValueProps } from './DateTimePickerContext';
 
-/** Converts to the library's `Date` props. A time is picked in UTC, where DST skips no hour. */
+/**
+ * Converts to the library's `Date` props. A time is picked in UTC, where DST skips no hour. A date
+ * and its bounds are at noon: iOS keeps the time of day of `value` when the day changes, and Android
+ * widens the bounds to whole days, so both include the first and the last day.
+ */
 function useNativeProps(props: PickerValueProps) {
   const { timeZone, todayKey } = useAppState(({ timeZone, todayKey }) => ({ timeZone, todayKey }));
   if (props.mode === 'time') {
@@ -37,6 +42,7 @@ function useNativeProps(props: PickerValueProps) {
 
 function AndroidPickerDialog(props: DateTimePickerProps) {
   const { t } = useTranslation();
+  const store = useAppStore();
   const nativeProps = useNativeProps(props);
   const is24Hour = useAppState(({ locale }) => locale.uses24HourClock);
   const { mode, onClose } = props;
@@ -48,6 +54,11 @@ function AndroidPickerDialog(props: DateTimePickerProps) {
       positiveButton: { label: t('common.confirm') },
       negativeButton: { label: t('common.cancel') },
       onDismiss: onClose,
+      // Without this handler, the library discards the error of a dialog that could not open.
+      onError: (error) => {
+        onClose();
+        handleActionError(store, error);
+      },
       onValueChange: (event, date) => {
         onClose();
         nativeProps.onValueChange(event, date);
