@@ -27,14 +27,16 @@ export function ChartCard({ title, value, unit, valueColor, summary, children }:
           style={styles.header}
         >
           <AppText preset="subheading">{title}</AppText>
-          <AppText preset="heading" color={valueColor}>
-            {value}
+          <View style={styles.figure}>
+            <AppText preset="heading" color={valueColor}>
+              {value}
+            </AppText>
             {unit !== undefined && (
-              <AppText preset="caption" color="textSecondary" style={styles.unit}>
-                {` ${unit}`}
+              <AppText preset="caption" color="textSecondary">
+                {unit}
               </AppText>
             )}
-          </AppText>
+          </View>
         </View>
         <AppText preset="caption" color="textSecondary">
           {summary}
@@ -54,5 +56,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING_SCALE.sm,
   },
-  unit: { letterSpacing: 0 },
+  figure: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING_SCALE.xs },
 });

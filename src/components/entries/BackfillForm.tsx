@@ -91,9 +91,9 @@ export function BackfillForm({ day, range, onDayChange, onSubmit }: BackfillForm
           ) : (
             <SurfaceCard>
               <AppText role="heading" preset="subheading">
-                {t('tracking.backfill.triggers')}
+                {t('tracking.backfill.triggers')}{' '}
                 <AppText preset="caption" color="textSecondary">
-                  {` ${t('tracking.backfill.optional')}`}
+                  {t('tracking.backfill.optional')}
                 </AppText>
               </AppText>
               <TriggerPicker selection={selection} />

@@ -45,7 +45,7 @@ export function CigaretteSheet({ entry }: { entry: DayEntryOf<'cigarette'> }) {
   }
 
   return (
-    <EntrySheet entry={entry} onSave={saveCigarette}>
+    <EntrySheet entry={entry} subtitle={t('tracking.entry.cigaretteHint')} onSave={saveCigarette}>
       <ListCard>
         <PickerRow
           mode="date"

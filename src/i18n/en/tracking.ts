@@ -62,6 +62,7 @@ export const tracking = {
   },
   entry: {
     cigarette: 'Cigarette',
+    cigaretteHint: 'Change when it was, or what brought it on.',
     noTrigger: 'No trigger',
     backdated: 'added later',
     timeUnknown: 'time unknown',
@@ -87,11 +88,11 @@ export const tracking = {
     title: 'Catch up a day',
     count: 'How many that day?',
     hint: 'A guess is fine.',
-    loggedCount_one: '{{count}} is already logged for that day.',
-    loggedCount_other: '{{count}} are already logged for that day.',
+    loggedCount_one: 'Logged for that day: {{count}} cigarette.',
+    loggedCount_other: 'Logged for that day: {{count}} cigarettes.',
     smokeFree: 'This will count as a smoke-free day.',
     triggers: 'Triggers',
-    optional: 'optional',
+    optional: '(optional)',
     save: 'Save this day',
     saved: 'Day saved',
     confirmation: {
@@ -103,7 +104,7 @@ export const tracking = {
     },
     firstDay: {
       title: 'Nothing to catch up yet',
-      body: 'Your plan has only just begun. From tomorrow, you can fill in any day you missed here.',
+      body: 'Your plan has only just begun. From tomorrow, this is where you fill in a missed day.',
     },
   },
 };

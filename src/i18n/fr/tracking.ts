@@ -65,6 +65,7 @@ export const tracking: typeof english = {
   },
   entry: {
     cigarette: 'Cigarette',
+    cigaretteHint: 'Modifiez son heure ou ses déclencheurs.',
     noTrigger: 'Sans déclencheur',
     backdated: 'notée après coup',
     timeUnknown: 'heure inconnue',
@@ -90,11 +91,11 @@ export const tracking: typeof english = {
     title: 'Rattraper un jour',
     count: 'Combien ce jour-là ?',
     hint: 'Une estimation suffit.',
-    loggedCount_one: 'Déjà {{count}} notée ce jour-là.',
-    loggedCount_other: 'Déjà {{count}} notées ce jour-là.',
+    loggedCount_one: 'Total actuel : {{count}} cigarette.',
+    loggedCount_other: 'Total actuel : {{count}} cigarettes.',
     smokeFree: 'Ce jour comptera comme un jour sans cigarette.',
     triggers: 'Déclencheurs',
-    optional: 'facultatif',
+    optional: '(facultatif)',
     save: 'Enregistrer ce jour',
     saved: 'Journée enregistrée',
     confirmation: {
