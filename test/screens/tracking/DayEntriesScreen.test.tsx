@@ -1,0 +1,204 @@
+import { screen } from '@testing-library/react-native';
+import type { TestOptions } from '../../support/createTestServices';
+import { buildCigarette, buildCigarettes, buildCraving } from '../../support/entries';
+import {
+  advanceTime,
+  openTab,
+  pickValue,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
+
+const CIGARETTE_ROW = 'Cigarette, Coffee, 09:15';
+const CRAVING_ROW = 'Held on, Breathed for 2:00, 16:00';
+const GROUP_ROW = '12 cigarettes, Party · time unknown';
+
+const cigarette = buildCigarette('2026-03-09T09:15:30+01:00', { triggerIds: ['coffee'] });
+const YESTERDAY_ROWS: TestOptions = {
+  cigarettes: [
+    cigarette,
+    ...buildCigarettes(12, '2026-03-09T12:00+01:00', {
+      source: 'backfilled',
+      triggerIds: ['party'],
+    }),
+  ],
+  cravings: [buildCraving('2026-03-09T16:00+01:00')],
+};
+
+async function openYesterday(options = YESTERDAY_ROWS) {
+  const services = await renderApp({ profile: { startDate: '2026-03-08' }, ...options });
+  await openTab('Tracking');
+  await pressButton(/^Yesterday/);
+  return services;
+}
+
+function queryRow(name: string) {
+  return screen.queryByRole('button', { name });
+}
+
+test('backfilled cigarettes share one row without a time, above the timed entries', async () => {
+  await openYesterday();
+
+  const rows = screen.getAllByRole('button', { name: /, / });
+
+  expect(rows.map((row) => row.props.accessibilityLabel as string)).toEqual([
+    GROUP_ROW,
+    CRAVING_ROW,
+    CIGARETTE_ROW,
+  ]);
+});
+
+test.each([
+  [CIGARETTE_ROW, 'Smoked: 12 / 20'],
+  [GROUP_ROW, 'Smoked: 1 / 20'],
+  [CRAVING_ROW, 'Held on: 0'],
+])('deleting "%s" shows "%s", and Undo restores it', async (rowName, expectedMetric) => {
+  const { readEntries } = await openYesterday();
+  const initialEntries = await readEntries();
+
+  await pressButton(rowName);
+  await pressButton('Delete');
+  expect(queryRow(rowName)).not.toBeOnTheScreen();
+  expect(screen.getByLabelText(expectedMetric)).toBeOnTheScreen();
+
+  await pressButton('Undo');
+  expect(queryRow(rowName)).toBeOnTheScreen();
+  expect(await readEntries()).toEqual(initialEntries);
+});
+
+test('the Undo of a delete lasts 8 s', async () => {
+  await openYesterday();
+  await pressButton(CIGARETTE_ROW);
+  await pressButton('Delete');
+
+  await advanceTime(7700);
+  expect(queryRow('Undo')).toBeOnTheScreen();
+
+  await advanceTime(400);
+  expect(queryRow('Undo')).not.toBeOnTheScreen();
+});
+
+test('Undo still works after a tab change', async () => {
+  await openYesterday();
+  await pressButton(CIGARETTE_ROW);
+  await pressButton('Delete');
+  await pressButton('Back');
+  await openTab('Today');
+
+  await pressButton('Undo');
+  await openTab('Tracking');
+
+  expect(screen.getByRole('button', { name: /^Yesterday, 13 cigarettes/ })).toBeOnTheScreen();
+});
+
+test('a cigarette takes a new time and new triggers', async () => {
+  await openYesterday();
+  await pressButton(CIGARETTE_ROW);
+
+  await pressButton('Time, 09:15');
+  await pickValue(21 * 60 + 5);
+  await pressControl('checkbox', 'Coffee');
+  await pressControl('checkbox', 'Alcohol');
+  await pressButton('Save');
+
+  expect(queryRow('Cigarette, Alcohol, 21:05')).toBeOnTheScreen();
+});
+
+test('re-tagging keeps the exact instant', async () => {
+  const { readEntries } = await openYesterday();
+  await pressButton(CIGARETTE_ROW);
+
+  await pressControl('checkbox', 'Work');
+  await pressButton('Save');
+
+  expect((await readEntries()).cigarettes[0]).toEqual({
+    ...cigarette,
+    triggerIds: ['coffee', 'work'],
+  });
+});
+
+test('a cigarette moves to another day', async () => {
+  await openYesterday();
+  await pressButton(CIGARETTE_ROW);
+
+  await pressButton('Day, Monday 9 March');
+  await pickValue('2026-03-10');
+  await pressButton('Save');
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /^Today, 1 cigarette/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Yesterday, 12 cigarettes/ })).toBeOnTheScreen();
+});
+
+test('a future time is an inline error and is not saved', async () => {
+  const { readEntries } = await openYesterday();
+  await pressButton(CIGARETTE_ROW);
+  await pressButton('Day, Monday 9 March');
+  await pickValue('2026-03-10');
+  await pressButton('Time, 09:15');
+  await pickValue(15 * 60);
+
+  await pressButton('Save');
+
+  expect(screen.getByText('That time is still to come. Choose an earlier one.')).toBeOnTheScreen();
+  expect((await readEntries()).cigarettes[0]).toEqual(cigarette);
+});
+
+test('a backfilled group is re-tagged as a whole', async () => {
+  await openYesterday();
+  await pressButton(GROUP_ROW);
+
+  await pressControl('checkbox', 'Party');
+  await pressControl('checkbox', 'Work');
+  await pressButton('Save');
+
+  expect(queryRow('12 cigarettes, Work · time unknown')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Save', CIGARETTE_ROW],
+  ['Delete', CIGARETTE_ROW],
+  ['Save', GROUP_ROW],
+  ['Delete', GROUP_ROW],
+])('a failed %s of "%s" shows the toast and keeps the sheet and the log', async (action, row) => {
+  const { database, readEntries } = await openYesterday();
+  const initialEntries = await readEntries();
+  await pressButton(row);
+  await pressControl('checkbox', 'Work');
+  database.setWritesFailing(true);
+
+  await pressButton(action);
+
+  expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Work' })).toBeChecked();
+  expect(await readEntries()).toEqual(initialEntries);
+});
+
+test('deleting the mark of a smoke-free day makes it unlogged', async () => {
+  await openYesterday({ smokeFreeDays: ['2026-03-09'] });
+  expect(screen.getByLabelText('Saved: €12.00')).toBeOnTheScreen();
+
+  await pressButton(/^Smoke-free day/);
+  await pressButton('Delete');
+
+  expect(screen.getByRole('heading', { name: 'Nothing logged that day' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Saved:/)).not.toBeOnTheScreen();
+});
+
+test('a day before the plan has its count, and no quota, savings or Catch-up', async () => {
+  await openYesterday({ ...YESTERDAY_ROWS, profile: {} });
+
+  expect(screen.getByLabelText('Smoked: 13')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Saved:/)).not.toBeOnTheScreen();
+  expect(queryRow('Change the day’s total')).not.toBeOnTheScreen();
+});
+
+test('Today’s timeline opens today, which counts without an entry', async () => {
+  await renderApp();
+
+  await pressButton(/^Your day/);
+
+  expect(screen.getByRole('heading', { name: 'Tuesday 10 March' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Smoked: 0 / 20')).toBeOnTheScreen();
+});
