@@ -1,5 +1,5 @@
 /** Each code has a user message under `importer.refusals` in the translations. */
-export type HistoryFileErrorCode =
+type HistoryFileErrorCode =
   | 'ambiguousColumns'
   | 'ambiguousYear'
   | 'backupFile'

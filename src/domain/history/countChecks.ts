@@ -1,6 +1,7 @@
-/** Refuses a count column whose numbers could mean two things. */
+/** Refuses a count column whose numbers could mean two things, or add up to too many entries. */
+import { MAX_CIGARETTES_PER_DAY } from '../limits';
 import { HistoryFileError } from './HistoryFileError';
-import type { CigaretteRecord, HistoryRecord } from './historyRows';
+import { assertRowLimit, type CigaretteRecord, type HistoryRecord } from './historyRows';
 
 /** Two totals for one day could be parts to add, a correction or a row pasted twice. */
 function assertOneTotalPerDay(totals: CigaretteRecord[]): void {
@@ -38,8 +39,10 @@ function assertNoRunningCount(timedRecords: CigaretteRecord[], countHeader: stri
   }
 }
 
-export function assertUnambiguousCounts(records: HistoryRecord[], countHeader: string): void {
+export function assertValidCounts(records: HistoryRecord[], countHeader: string): void {
   const cigaretteRecords = records.filter((record) => record.kind === 'cigarettes');
+  const importableRecords = cigaretteRecords.filter(({ count }) => count <= MAX_CIGARETTES_PER_DAY);
+  assertRowLimit(importableRecords.reduce((sum, { count }) => sum + count, 0));
   assertOneTotalPerDay(cigaretteRecords.filter(({ timestamp }) => timestamp === null));
   assertNoRunningCount(
     cigaretteRecords.filter(({ timestamp }) => timestamp !== null),

@@ -25,7 +25,7 @@ const TRIGGER_PATTERN = /^(triggers?|declencheurs?|reasons?|raisons?|causes?|mot
 /** A note such as `(dd/mm/yyyy)` is dropped, unless it changes what the values mean. */
 const HEADER_NOTE_PATTERN = /[([](?!.*(utc|gmt|pack|paquet|week|semaine|cumul)).*/i;
 
-export type ColumnRole = keyof typeof HEADER_PATTERNS;
+type ColumnRole = keyof typeof HEADER_PATTERNS;
 
 export function foldHeader(header: string): string {
   return foldWords(header.slice(0, MAX_VALUE_LENGTH).replace(HEADER_NOTE_PATTERN, ''));

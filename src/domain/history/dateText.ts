@@ -10,7 +10,7 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The day under each order; null where that reading does not exist. */
-export type DayReadings = Record<DateOrder, DayKey | null>;
+type DayReadings = Record<DateOrder, DayKey | null>;
 
 export interface ParsedDate extends DayReadings {
   time: ParsedTime | null;

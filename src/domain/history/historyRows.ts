@@ -2,8 +2,8 @@
 import type { Craving, DayKey } from '../model';
 import { HistoryFileError } from './HistoryFileError';
 
-/** Bounds the memory of an import. It applies to the rows read and to the cigarettes added. */
-export const MAX_IMPORT_ROW_COUNT = 250_000;
+/** Bounds the memory of an import. It applies to the rows read and to the sum of their counts. */
+const MAX_IMPORT_ROW_COUNT = 250_000;
 
 export type HistoryFormat = 'calando' | 'loop' | 'smokingTracker' | 'smokingYou' | 'spreadsheet';
 

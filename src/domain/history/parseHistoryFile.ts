@@ -1,7 +1,7 @@
 /** Turns the text of a history file, in any accepted format, into dated records. */
 import { z } from 'zod/v3';
 import { MAX_VALUE_LENGTH } from './cellText';
-import { assertUnambiguousCounts } from './countChecks';
+import { assertValidCounts } from './countChecks';
 import { parseCsvTable } from './csvTable';
 import { detectDateOrder, findAmbiguousDate, type AmbiguousDate, type DatedRow } from './dateOrder';
 import { parseCalandoCsv } from './formats/parseCalandoCsv';
@@ -96,7 +96,7 @@ export function parseHistoryFile(text: string, options: DateOptions): ParsedHist
     throw createEmptyResultError(file, rows, unreadableRows);
   }
   if (file.countHeader !== undefined) {
-    assertUnambiguousCounts(records, file.countHeader);
+    assertValidCounts(records, file.countHeader);
   }
   return {
     format: file.format,

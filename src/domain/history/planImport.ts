@@ -2,7 +2,7 @@
 import { getTimestamp, NOON_MINUTE_OF_DAY } from '../calendar';
 import type { Cigarette, Craving, EntrySet, Trigger } from '../model';
 import type { LabeledTrigger } from '../triggers';
-import { assertRowLimit, type CigaretteRecord } from './historyRows';
+import type { CigaretteRecord } from './historyRows';
 import { mapTriggerLabels } from './mapTriggerLabels';
 import type { ParsedHistory } from './parseHistoryFile';
 import { selectNewRecords, type ImportClock } from './selectNewRecords';
@@ -49,13 +49,11 @@ function createCigarettes(
   }));
 }
 
-/** Throws a `HistoryFileError` when the counts of the file exceed the row limit. */
 export function planImport(history: ParsedHistory, context: ImportContext): ImportPlan {
   const { storedEntries, triggers, generateId } = context;
   const { newRecords, skippedCounts } = selectNewRecords(history.records, storedEntries, context);
   const cigaretteRecords = newRecords.filter((record) => record.kind === 'cigarettes');
   const smokedRecords = cigaretteRecords.filter(({ count }) => count > 0);
-  assertRowLimit(smokedRecords.reduce((sum, { count }) => sum + count, 0));
 
   const labels = smokedRecords.flatMap(({ triggerLabels }) => triggerLabels);
   const { triggerIdByLabel, ...triggerChanges } = mapTriggerLabels(labels, triggers, generateId);

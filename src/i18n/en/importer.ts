@@ -4,7 +4,6 @@ export const importer = {
     title: 'Export to a spreadsheet',
     body: 'A CSV file with one row per cigarette, craving and smoke-free day. You choose where it goes.',
     action: 'Export CSV',
-    progress: 'Preparing your file…',
     empty: 'There is nothing to export yet. Log a cigarette or a craving first.',
   },
   import: {
@@ -17,8 +16,12 @@ export const importer = {
     },
     action: 'Choose a file',
     chooseAnother: 'Choose another file',
+  },
+  progress: {
+    exporting: 'Preparing your file…',
     reading: 'Reading your file…',
     writing: 'Adding to your log…',
+    undoing: 'Undoing…',
   },
   formats: {
     calando: 'Calando export',
@@ -30,15 +33,18 @@ export const importer = {
   dateOrder: {
     question: 'Which day is “{{text}}”?',
     hint: 'The dates in this file can be read in two ways.',
-    dayFirst: 'Day first',
-    monthFirst: 'Month first',
   },
   preview: {
+    screenTitle: 'Import preview',
     title: 'To be added',
     range: '{{start}} to {{end}}',
-    cigarettes: 'Cigarettes',
-    cravings: 'Cravings',
-    smokeFreeDays: 'Smoke-free days',
+    moreLabels: '{{labels}} and {{count}} more',
+    cigaretteCount_one: 'Cigarette',
+    cigaretteCount_other: 'Cigarettes',
+    cravingCount_one: 'Craving',
+    cravingCount_other: 'Cravings',
+    smokeFreeDayCount_one: 'Smoke-free day',
+    smokeFreeDayCount_other: 'Smoke-free days',
     newTriggers: 'New triggers: {{labels}}',
     droppedLabels:
       'Added without their trigger, because you can have 20 of your own, of up to 24 characters: {{labels}}',
@@ -61,7 +67,10 @@ export const importer = {
   },
   done: {
     title: 'History added',
+    body: 'These entries are now in your log.',
     action: 'See it in Tracking',
+    undo: 'Undo this import',
+    undone: 'Import undone',
   },
   refusalTitle: 'This file was not imported',
   refusals: {
@@ -69,7 +78,7 @@ export const importer = {
       'The columns “{{value}}” and “{{otherValue}}” could hold the same thing. Remove or rename one of them.',
     ambiguousYear:
       'In “{{value}}”, the year could be the first number or the last. Write years with four digits.',
-    backupFile: 'This is a Calando backup. To use it, restore it from Profile.',
+    backupFile: 'This is a Calando backup. To use it, go back and choose “Restore a backup”.',
     duplicateDay:
       'Row {{rowNumber}} gives a second total for {{value}}. Keep one row per day, or add a Time column.',
     invalidJson: 'This JSON file is incomplete or damaged. Export it again from the other app.',

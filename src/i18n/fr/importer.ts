@@ -6,7 +6,6 @@ export const importer: typeof english = {
     title: 'Exporter vers un tableur',
     body: 'Un fichier CSV avec une ligne par cigarette, envie et journée sans cigarette. Vous choisissez où l’envoyer.',
     action: 'Exporter en CSV',
-    progress: 'Préparation du fichier…',
     empty: 'Il n’y a encore rien à exporter. Notez d’abord une cigarette ou une envie.',
   },
   import: {
@@ -20,8 +19,12 @@ export const importer: typeof english = {
     },
     action: 'Choisir un fichier',
     chooseAnother: 'Choisir un autre fichier',
+  },
+  progress: {
+    exporting: 'Préparation du fichier…',
     reading: 'Lecture du fichier…',
     writing: 'Ajout à votre journal…',
+    undoing: 'Annulation…',
   },
   formats: {
     calando: 'Export Calando',
@@ -33,15 +36,18 @@ export const importer: typeof english = {
   dateOrder: {
     question: 'Quel jour désigne « {{text}} » ?',
     hint: 'Les dates de ce fichier peuvent se lire de deux façons.',
-    dayFirst: 'Le jour d’abord',
-    monthFirst: 'Le mois d’abord',
   },
   preview: {
+    screenTitle: 'Aperçu de l’import',
     title: 'À ajouter',
     range: 'Du {{start}} au {{end}}',
-    cigarettes: 'Cigarettes',
-    cravings: 'Envies',
-    smokeFreeDays: 'Journées sans cigarette',
+    moreLabels: '{{labels}} et {{count}} de plus',
+    cigaretteCount_one: 'Cigarette',
+    cigaretteCount_other: 'Cigarettes',
+    cravingCount_one: 'Envie',
+    cravingCount_other: 'Envies',
+    smokeFreeDayCount_one: 'Journée sans cigarette',
+    smokeFreeDayCount_other: 'Journées sans cigarette',
     newTriggers: 'Nouveaux déclencheurs : {{labels}}',
     droppedLabels:
       'Déclencheurs non repris, car vous pouvez en créer 20, de 24 caractères au plus : {{labels}}',
@@ -65,7 +71,10 @@ export const importer: typeof english = {
   },
   done: {
     title: 'Historique ajouté',
+    body: 'Ces entrées figurent maintenant dans votre journal.',
     action: 'Voir dans Suivi',
+    undo: 'Annuler cet import',
+    undone: 'Import annulé',
   },
   refusalTitle: 'Ce fichier n’a pas été importé',
   refusals: {
@@ -74,7 +83,7 @@ export const importer: typeof english = {
     ambiguousYear:
       'Dans « {{value}} », l’année peut être le premier nombre ou le dernier. Écrivez les années avec quatre chiffres.',
     backupFile:
-      'Ce fichier est une sauvegarde Calando. Pour l’utiliser, restaurez-la depuis Profil.',
+      'Ce fichier est une sauvegarde Calando. Pour l’utiliser, revenez en arrière et choisissez « Restaurer une sauvegarde ».',
     duplicateDay:
       'La ligne {{rowNumber}} donne un second total pour le {{value}}. Gardez une ligne par jour, ou ajoutez une colonne Heure.',
     invalidJson:

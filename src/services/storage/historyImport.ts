@@ -1,5 +1,6 @@
 /** Plans and writes a history import against the stored log. */
 import { ALL_DAYS } from '../../domain/calendar';
+import { invertEntryChange, type EntryChange } from '../../domain/entryChange';
 import type { ParsedHistory } from '../../domain/history/parseHistoryFile';
 import { planImport, type ImportPlan } from '../../domain/history/planImport';
 import type { ImportClock } from '../../domain/history/selectNewRecords';
@@ -7,8 +8,13 @@ import { getCoveringRange } from '../../domain/history/summarizeImport';
 import { selectEntries } from './entryQueries';
 import { applyEntryChange } from './entryWrites';
 import type { SqlDatabase } from './SqlDatabase';
-import { createIdGenerator, insertRows } from './statements';
+import { createIdGenerator, deleteRows, insertRows } from './statements';
 import { selectStoredState } from './storedState';
+
+interface InsertedHistory {
+  plan: ImportPlan;
+  change: EntryChange;
+}
 
 /** Writes nothing. */
 export async function selectImportPlan(
@@ -28,9 +34,22 @@ export async function insertHistory(
   database: SqlDatabase,
   history: ParsedHistory,
   clock: ImportClock,
-): Promise<ImportPlan> {
+): Promise<InsertedHistory> {
   const plan = await selectImportPlan(database, history, clock);
   await insertRows(database, 'triggers', plan.newTriggers);
-  await applyEntryChange(database, { added: plan.added });
-  return plan;
+  return { plan, change: await applyEntryChange(database, { added: plan.added }) };
+}
+
+/** Reverses `insertHistory`. Call this inside a transaction. */
+export async function deleteHistory(
+  database: SqlDatabase,
+  { plan, change }: InsertedHistory,
+): Promise<void> {
+  await applyEntryChange(database, invertEntryChange(change));
+  await deleteRows(
+    database,
+    'triggers',
+    'id',
+    plan.newTriggers.map(({ id }) => id),
+  );
 }

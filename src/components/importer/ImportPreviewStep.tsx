@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import type { HistoryTransfer } from '../../hooks/useHistoryTransfer';
+import type { ImportPreview } from '../../store/historyTransferActions';
+import { IconParagraph } from '../common/IconParagraph';
+import { ScreenFrame } from '../common/ScreenFrame';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { SectionTitle } from '../common/SectionTitle';
+import { SurfaceCard } from '../common/SurfaceCard';
+import { TextLink } from '../common/TextLink';
+import { DateOrderQuestion } from './DateOrderQuestion';
+import { ImportNotes } from './ImportNotes';
+import { ImportTotals } from './ImportTotals';
+import { SkippedRows } from './SkippedRows';
+import { TransferButton } from './TransferButton';
+
+interface ImportPreviewStepProps {
+  preview: ImportPreview;
+  transfer: HistoryTransfer;
+}
+
+export function ImportPreviewStep({ preview, transfer }: ImportPreviewStepProps) {
+  const { t } = useTranslation();
+  const { file, history, dateOrder, summary } = preview;
+  const hasEntries = summary.range !== null;
+  const footer = (
+    <>
+      {hasEntries ? (
+        <TransferButton
+          tasks={['reading', 'writing']}
+          transfer={transfer}
+          label={t('importer.preview.confirm')}
+          onPress={() => transfer.confirmImport(preview)}
+        />
+      ) : (
+        <TransferButton
+          tasks={['reading']}
+          transfer={transfer}
+          label={t('importer.import.chooseAnother')}
+          onPress={transfer.pickFile}
+        />
+      )}
+      <TextLink label={t('common.cancel')} onPress={transfer.cancelImport} />
+    </>
+  );
+  return (
+    <ScreenFrame
+      header={<ScreenHeader title={t('importer.preview.screenTitle')} />}
+      footer={footer}
+    >
+      {history.ambiguousDate && (
+        <DateOrderQuestion
+          date={history.ambiguousDate}
+          dateOrder={dateOrder}
+          onChange={(newOrder) => transfer.changeDateOrder(preview, newOrder)}
+        />
+      )}
+      <SurfaceCard>
+        <IconParagraph
+          icon="document-text-outline"
+          title={file.name}
+          body={t(`importer.formats.${history.format}`)}
+        />
+      </SurfaceCard>
+      <SectionTitle title={t('importer.preview.title')} />
+      <SurfaceCard>
+        {!hasEntries && (
+          <IconParagraph
+            icon="information-circle-outline"
+            title={t('importer.preview.nothingTitle')}
+            body={t('importer.preview.nothingBody')}
+          />
+        )}
+        <ImportTotals summary={summary} />
+        <ImportNotes preview={preview} />
+      </SurfaceCard>
+      <SkippedRows preview={preview} />
+    </ScreenFrame>
+  );
+}
