@@ -8,7 +8,7 @@ import { getMinuteOfDay } from '../../domain/calendar';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { TodayOverview } from '../../hooks/useTodayOverview';
+import type { TodayOverview } from '../../store/todayQueries';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { PressableControl } from '../common/PressableControl';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { TodayOverview } from '../../hooks/useTodayOverview';
+import type { TodayOverview } from '../../store/todayQueries';
 import { Divider } from '../common/Divider';
 import { MetricRow } from '../common/MetricRow';
 import { StatusPill } from '../common/StatusPill';

@@ -7,7 +7,8 @@ import { TodayActions } from '../../components/today/TodayActions';
 import { TodayHeader } from '../../components/today/TodayHeader';
 import { TodayNoticeCard } from '../../components/today/TodayNoticeCard';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useTodayOverview, type TodayOverview } from '../../hooks/useTodayOverview';
+import { useStateQuery } from '../../hooks/useStateQuery';
+import { loadTodayOverview, type TodayOverview } from '../../store/todayQueries';
 
 function TodayCards({ overview }: { overview: TodayOverview }) {
   return (
@@ -22,7 +23,7 @@ function TodayCards({ overview }: { overview: TodayOverview }) {
 /** A separate component, so that a new count renders neither the header nor the actions. */
 function TodayContent() {
   const { device } = useAppStore().services;
-  const query = useTodayOverview();
+  const query = useStateQuery(loadTodayOverview);
   const isSettled = query.data !== undefined || query.hasFailed;
   useEffect(() => {
     if (isSettled) {

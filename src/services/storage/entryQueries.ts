@@ -1,4 +1,5 @@
 /** Reads entries by id or by day range. Each query uses an index. */
+import type { LastCigarette } from '../../domain/lastCigarette';
 import type { Cigarette, Craving, DayKey, DayRange, EntrySet } from '../../domain/model';
 import type { SqlDatabase, SqlValue } from './SqlDatabase';
 import type { StoredRow } from './storedState';
@@ -46,6 +47,29 @@ export async function selectEntries(database: SqlDatabase, range: DayRange): Pro
     ),
     smokeFreeDays: smokeFreeRows.map(({ dayKey }) => dayKey),
   };
+}
+
+/** The latest cigarette up to `todayKey`. */
+export async function selectLastCigarette(
+  database: SqlDatabase,
+  todayKey: DayKey,
+): Promise<LastCigarette | undefined> {
+  const [row] = await database.selectRows<StoredRow<LastCigarette>>(
+    `WITH last AS (
+       SELECT dayKey, max(smokedAt) AS smokedAt, max(source = 'backfilled') AS isDayBackfilled
+       FROM cigarettes WHERE dayKey = (SELECT max(dayKey) FROM cigarettes WHERE dayKey <= ?1)
+       GROUP BY dayKey
+     )
+     SELECT *, (
+       SELECT count(*) FROM (
+         SELECT dayKey FROM cravings WHERE dayKey > last.dayKey AND dayKey < ?1
+         UNION SELECT dayKey FROM smokeFreeDays WHERE dayKey > last.dayKey AND dayKey < ?1
+       )
+     ) AS loggedDayCountSince
+     FROM last`,
+    [todayKey],
+  );
+  return row && { ...row, isDayBackfilled: row.isDayBackfilled === 1 };
 }
 
 /** The earliest day that has a row; null when nothing is logged. */
