@@ -91,7 +91,8 @@ export const INSIGHTS_STATES: ScreenState[] = [
     query,
     navigate: async (app) => {
       await app.pressControl('today.startCraving');
-      await app.pressControl('coping.plans.heading.suggestion');
+      const name = app.t('coping.plans.heading.suggestion', { trigger: '' });
+      await app.page.getByRole('button', { name }).click();
     },
   },
   {

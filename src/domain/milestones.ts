@@ -28,8 +28,7 @@ export interface Milestone {
   threshold: number;
   /** From 0 to `threshold`. */
   progress: number;
-  /** A `new` milestone is reached and not yet acknowledged. */
-  status: 'pending' | 'new' | 'acknowledged';
+  isReached: boolean;
 }
 
 function computeTotals(days: DaySummary[]): Record<MilestoneMetric, number> {
@@ -49,17 +48,15 @@ export function listMilestones(days: DaySummary[], acknowledgedIds: string[]): M
   return MILESTONE_METRICS.flatMap((metric) =>
     THRESHOLDS[metric].map((threshold): Milestone => {
       const id = `${metric}-${threshold}`;
-      if (acknowledgedIds.includes(id)) {
-        return { id, metric, threshold, progress: threshold, status: 'acknowledged' };
-      }
-      const progress = Math.min(totals[metric], threshold);
-      return { id, metric, threshold, progress, status: progress < threshold ? 'pending' : 'new' };
+      const isReached = totals[metric] >= threshold || acknowledgedIds.includes(id);
+      return { id, metric, threshold, isReached, progress: isReached ? threshold : totals[metric] };
     }),
   );
 }
 
-export function isMilestoneReached({ status }: Milestone): boolean {
-  return status !== 'pending';
+/** The reached milestones that are not yet acknowledged. */
+export function listNewMilestones(milestones: Milestone[], acknowledgedIds: string[]): Milestone[] {
+  return milestones.filter(({ id, isReached }) => isReached && !acknowledgedIds.includes(id));
 }
 
 /** The highest milestone of each metric among `milestones`. */
@@ -67,15 +64,17 @@ export function listHighestMilestones(milestones: Milestone[]): Milestone[] {
   return milestones.filter(({ metric }, index) => milestones[index + 1]?.metric !== metric);
 }
 
-/** The pending milestone closest to its threshold, after the highest reached ones; three in all. */
+/** Three milestones of different metrics: the highest reached ones, then at least one of the nearest. */
 export function listFeaturedMilestones(milestones: Milestone[]): Milestone[] {
   const nextMilestones = MILESTONE_METRICS.flatMap(
-    (metric) =>
-      milestones.find((item) => item.metric === metric && !isMilestoneReached(item)) ?? [],
+    (metric) => milestones.find((item) => item.metric === metric && !item.isReached) ?? [],
   ).sort((left, right) => right.progress / right.threshold - left.progress / left.threshold);
-  const reachedCount = nextMilestones.length === 0 ? FEATURED_COUNT : FEATURED_COUNT - 1;
-  return listHighestMilestones(milestones.filter(isMilestoneReached))
-    .slice(0, reachedCount)
-    .concat(nextMilestones)
+  const [nearest] = nextMilestones;
+  const reachedMilestones = listHighestMilestones(
+    milestones.filter(({ metric, isReached }) => isReached && metric !== nearest?.metric),
+  ).slice(0, nearest ? FEATURED_COUNT - 1 : FEATURED_COUNT);
+  const shownMetrics = reachedMilestones.map(({ metric }) => metric);
+  return reachedMilestones
+    .concat(nextMilestones.filter(({ metric }) => !shownMetrics.includes(metric)))
     .slice(0, FEATURED_COUNT);
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import { listFeaturedMilestones, type Milestone } from '../../domain/milestones';
 import { AppText } from '../common/AppText';
@@ -8,14 +8,12 @@ import { ListCard } from '../common/ListCard';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { TextLink } from '../common/TextLink';
 import { MilestoneItem } from './MilestoneItem';
-
-/** The window width, in points at font scale 1, below which the longest word overflows a column. */
-const MIN_COLUMNS_WIDTH = 350;
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export function FeaturedMilestones({ milestones }: { milestones: Milestone[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const featuredMilestones = listFeaturedMilestones(milestones);
   return (
     <View>
@@ -29,7 +27,7 @@ export function FeaturedMilestones({ milestones }: { milestones: Milestone[] }) 
           onPress={() => navigation.navigate('Milestones')}
         />
       </View>
-      {width / fontScale < MIN_COLUMNS_WIDTH ? (
+      {isNarrow ? (
         <ListCard>
           {featuredMilestones.map((milestone) => (
             <MilestoneItem key={milestone.id} milestone={milestone} />

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import { HEATMAP_DAY_COUNT, MIN_HEATMAP_SAMPLE, type Heatmap } from '../../domain/heatmap';
 import { useFormatters } from '../../hooks/useFormatters';
+import { AxisLabel } from '../charts/AxisLabel';
 import { AppText } from '../common/AppText';
 import { SurfaceCard } from '../common/SurfaceCard';
-import { AxisLabel, HeatmapGrid, HeatmapScale } from './HeatmapGrid';
+import { HeatmapGrid, HeatmapScale } from './HeatmapGrid';
 
 export const HeatmapCard = memo(function HeatmapCard({ heatmap }: { heatmap: Heatmap | null }) {
   const { t } = useTranslation();

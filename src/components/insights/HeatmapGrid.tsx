@@ -2,14 +2,13 @@ import { minutesInHour } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SPACING_SCALE } from '../../constants/layout';
-import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
 import { MAX_HEATMAP_LEVEL, SLOT_COUNT } from '../../domain/heatmap';
 import { getWeekday, listWeekDays } from '../../domain/weekdays';
 import { useAppState } from '../../hooks/useAppStore';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatters } from '../../hooks/useFormatters';
 import { capitalizeText } from '../../i18n/createFormatters';
-import { AppText } from '../common/AppText';
+import { AxisLabel } from '../charts/AxisLabel';
 
 const AXIS_HOURS = [6, 12, 18];
 const LEVELS = Array.from({ length: MAX_HEATMAP_LEVEL + 1 }, (_, level) => level);
@@ -60,14 +59,6 @@ export function HeatmapScale() {
   );
 }
 
-export function AxisLabel({ text }: { text: string }) {
-  return (
-    <AppText preset="micro" color="textSecondary" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
-      {text}
-    </AppText>
-  );
-}
-
 /** A row per weekday, from the locale's first. Without `levels`, every cell is empty. */
 export function HeatmapGrid({ levels }: { levels?: number[][] }) {
   const { formatWeekday, formatMinuteOfDay } = useFormatters();
@@ -89,9 +80,11 @@ export function HeatmapGrid({ levels }: { levels?: number[][] }) {
         </View>
         <View style={styles.axis}>
           {AXIS_HOURS.map((hour) => (
-            <View key={hour} style={styles.columnLabel}>
-              <AxisLabel text={formatMinuteOfDay(hour * minutesInHour)} />
-            </View>
+            <AxisLabel
+              key={hour}
+              text={formatMinuteOfDay(hour * minutesInHour)}
+              style={styles.columnLabel}
+            />
           ))}
         </View>
       </View>
@@ -104,6 +97,6 @@ const styles = StyleSheet.create({
   rowLabel: { height: CELL_SIZE, justifyContent: 'center' },
   plot: { flex: 1, gap: SPACING_SCALE.xs },
   axis: { flexDirection: 'row', justifyContent: 'center' },
-  columnLabel: { width: '25%', alignItems: 'center' },
+  columnLabel: { width: '25%', textAlign: 'center' },
   scale: { width: LEVELS.length * 14, height: 14 },
 });

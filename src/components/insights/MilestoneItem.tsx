@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
-import { isMilestoneReached, type Milestone } from '../../domain/milestones';
+import type { Milestone } from '../../domain/milestones';
 import { AppText } from '../common/AppText';
 import { MilestoneMedal } from './MilestoneMedal';
 import { useMilestoneTexts } from './useMilestoneTexts';
@@ -22,7 +22,7 @@ export function MilestoneItem({ milestone, isStacked = false }: MilestoneItemPro
         </AppText>
         <AppText
           preset="caption"
-          color={isMilestoneReached(milestone) ? 'success' : 'textSecondary'}
+          color={milestone.isReached ? 'success' : 'textSecondary'}
           isCentered={isStacked}
         >
           {status}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { isMilestoneReached, type Milestone, type MilestoneMetric } from '../../domain/milestones';
+import type { Milestone, MilestoneMetric } from '../../domain/milestones';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import type { Tone } from '../common/IconTile';
@@ -22,7 +22,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 export function MilestoneMedal({ milestone }: { milestone: Milestone }) {
   const colors = useColorTokens();
   const { icon, tone } = APPEARANCES[milestone.metric];
-  const isReached = isMilestoneReached(milestone);
+  const { isReached } = milestone;
   const arcLength = (CIRCUMFERENCE * milestone.progress) / milestone.threshold;
   return (
     <View aria-hidden style={styles.medal}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { listHighestMilestones, type Milestone } from '../../domain/milestones';
-import { useAppStore } from '../../hooks/useAppStore';
+import { listHighestMilestones, listNewMilestones, type Milestone } from '../../domain/milestones';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { acknowledgeMilestones } from '../../store/milestoneActions';
 import { ActionButton } from '../common/ActionButton';
 import { FadeInView } from '../common/FadeInView';
@@ -13,7 +13,9 @@ export function NewMilestonesCard({ milestones }: { milestones: Milestone[] }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const getMilestoneTexts = useMilestoneTexts();
-  const newMilestones = milestones.filter(({ status }) => status === 'new');
+  // The store has these at the commit, before the all-time query has run again.
+  const acknowledgedIds = useAppState((state) => state.acknowledgedMilestoneIds);
+  const newMilestones = listNewMilestones(milestones, acknowledgedIds);
   if (newMilestones.length === 0) {
     return null;
   }
@@ -26,7 +28,7 @@ export function NewMilestonesCard({ milestones }: { milestones: Milestone[] }) {
           icon="ribbon-outline"
           tone="success"
           title={t('insights.milestones.newTitle', { count: newMilestones.length })}
-          body={titles.join(', ')}
+          body={titles.join('\n')}
         />
         <ActionButton
           label={t('insights.milestones.acknowledge')}

@@ -7,6 +7,7 @@ import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
 import { MIN_COMPLETED_DAY_COUNT, type WeekComparison } from '../../domain/weekComparison';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 function useComparisonTexts(comparison: WeekComparison): { headline: string; detail: string } {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ function TotalPill({ text }: { text: string }) {
 export function WeekComparisonCard({ comparison }: { comparison: WeekComparison }) {
   const { t } = useTranslation();
   const { formatDecimal, formatMoney } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const { headline, detail } = useComparisonTexts(comparison);
   const { average, previousAverage, resistedCount, savedCents } = comparison;
   return (
@@ -58,7 +60,7 @@ export function WeekComparisonCard({ comparison }: { comparison: WeekComparison 
         {t('insights.week.title')}
       </AppText>
       <AppText
-        preset={average === null ? 'title' : 'numeral'}
+        preset={isNarrow || average === null ? 'title' : 'numeral'}
         color="onAccent"
         maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
       >
@@ -79,7 +81,7 @@ export function WeekComparisonCard({ comparison }: { comparison: WeekComparison 
             })}
           />
         )}
-        {savedCents > 0 && (
+        {average !== null && savedCents > 0 && (
           <TotalPill text={t('insights.totals.savedCents', { value: formatMoney(savedCents) })} />
         )}
       </View>

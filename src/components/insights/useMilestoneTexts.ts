@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isMilestoneReached, type Milestone } from '../../domain/milestones';
+import type { Milestone } from '../../domain/milestones';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** Returns the function that words a milestone. `label` joins its title and its status. */
@@ -13,7 +13,7 @@ export function useMilestoneTexts() {
         ? { progress: formatMoney(progress), threshold: formatWholeMoney(threshold) }
         : { progress: formatDecimal(progress), threshold: formatDecimal(threshold) };
     const title = t(`insights.totals.${metric}`, { count: threshold, value: values.threshold });
-    const status = isMilestoneReached(milestone)
+    const status = milestone.isReached
       ? t('insights.milestones.reached')
       : t('insights.milestones.progress', values);
     return { title, status, label: t('common.labeledValue', { label: title, value: status }) };

@@ -4,9 +4,9 @@ export const coping = {
     introduction:
       'Decide now what you will do when a trigger comes up. During a craving, you will see the plan that fits the time of day.',
     heading: {
-      user: 'Your plan: {{trigger}}',
-      suggestion: 'An idea: {{trigger}}',
-      none: 'Your plan: {{trigger}}',
+      user: '{{trigger}}: your plan',
+      suggestion: '{{trigger}}: a plan to try',
+      none: '{{trigger}}: your plan',
     },
     suggestion: 'Suggestion: {{text}}',
     empty: 'No plan yet. Write one sentence that you can act on.',

@@ -4,7 +4,7 @@ export const insights = {
     reduction: '{{percent}} fewer',
     reductionDetail: '{{average}} a day, down from {{baseline}} at the start.',
     average: '{{average}} a day',
-    averageDetail: 'You started at {{baseline}} a day. Every week is a new one.',
+    averageDetail: 'You started at {{baseline}} a day.',
     previous: 'The week before: {{average}} a day.',
     pendingTitle: 'Your week, soon',
     pendingDetail:
@@ -25,8 +25,8 @@ export const insights = {
     more: 'More',
   },
   topTrigger: {
-    subtitle: 'Your most frequent trigger in the last {{count}} days',
-    edit: 'Edit your plan: {{trigger}}',
+    subtitle: 'Your top trigger in the last {{count}} days',
+    edit: 'Edit the plan for this trigger: {{trigger}}',
     pendingTitle: 'A plan for your top trigger',
     pendingBody:
       'Once you have picked the same trigger {{count}} times, its coping plan appears here.',
@@ -54,7 +54,7 @@ export const insights = {
     showAllLabel: 'See all milestones',
     summary: '{{reached}} of {{total}} reached',
     explanation:
-      'Each full day adds to your totals the next morning. A hard day never takes a milestone away.',
+      'Each full day adds to your totals the next day. A hard day never takes a milestone away.',
     reached: 'Reached',
     progress: '{{progress}} of {{threshold}}',
     newTitle_one: 'A new milestone',

@@ -6,9 +6,9 @@ export const coping: typeof english = {
     introduction:
       'Décidez dès maintenant quoi faire face à chaque déclencheur. Pendant une envie, vous verrez la stratégie adaptée au moment de la journée.',
     heading: {
-      user: 'Votre stratégie : {{trigger}}',
-      suggestion: 'Une idée : {{trigger}}',
-      none: 'Votre stratégie : {{trigger}}',
+      user: '{{trigger}} : votre stratégie',
+      suggestion: '{{trigger}} : une stratégie à essayer',
+      none: '{{trigger}} : votre stratégie',
     },
     suggestion: 'Suggestion : {{text}}',
     empty: 'Pas encore de stratégie. Écrivez une phrase facile à appliquer.',

@@ -6,9 +6,9 @@ export const insights: typeof english = {
     reduction: '{{percent}} de moins',
     reductionDetail: '{{average}} par jour, contre {{baseline}} au départ.',
     average: '{{average}} par jour',
-    averageDetail: 'Au départ : {{baseline}} par jour. Chaque semaine est une nouvelle occasion.',
-    previous: 'La semaine précédente : {{average}} par jour.',
-    pendingTitle: 'Bientôt votre bilan',
+    averageDetail: 'Au départ : {{baseline}} par jour.',
+    previous: 'Semaine d’avant : {{average}} par jour.',
+    pendingTitle: 'Bilan à venir',
     pendingDetail:
       'Votre moyenne s’affichera après {{minimum}} journées entières notées. Pour l’instant : {{logged}} sur {{minimum}}.',
   },

@@ -8,14 +8,14 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { MilestoneItem } from '../../components/insights/MilestoneItem';
-import { isMilestoneReached, MILESTONE_METRICS, type Milestone } from '../../domain/milestones';
+import { MILESTONE_METRICS, type Milestone } from '../../domain/milestones';
 import { useStateQuery } from '../../hooks/useStateQuery';
 import { loadMilestones } from '../../store/insightsQueries';
 
 function MilestoneSections({ milestones }: { milestones: Milestone[] }) {
   const { t } = useTranslation();
   const counts = {
-    reached: milestones.filter(isMilestoneReached).length,
+    reached: milestones.filter(({ isReached }) => isReached).length,
     total: milestones.length,
   };
   return (
