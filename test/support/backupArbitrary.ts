@@ -139,7 +139,11 @@ const stateArbitrary = fc.record({
     .array(createTextArbitrary(80), { maxLength: 5 })
     .map((texts) => texts.map((text, index) => ({ id: `reason${9 - index}`, text }))),
   notificationSettings: notificationSettingsArbitrary,
-  acknowledgedMilestoneIds: fc.shuffledSubarray(['resisted-1', 'avoided-100', 'saved-50']),
+  acknowledgedMilestoneIds: fc.shuffledSubarray([
+    'resistedCount-5',
+    'avoidedCount-20',
+    'savedCents-2500',
+  ]),
   settings: fc.record({
     areNotificationsOff: fc.boolean(),
     unloggedDismissedDay: optionalDayArbitrary,

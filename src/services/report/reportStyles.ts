@@ -85,7 +85,7 @@ export const REPORT_STYLES = html`<style>
   th,
   td,
   li {
-    padding: 3px 0;
+    padding: 2px 0;
     border-bottom: 1px solid ${COLORS.border};
   }
   th,
