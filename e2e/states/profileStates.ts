@@ -113,6 +113,15 @@ export const PROFILE_STATES: ScreenState[] = [
       await submitNewTrigger(app, 'stress');
     },
   },
+  {
+    name: 'profile-trigger-rename',
+    query,
+    navigate: async (app) => {
+      await openProfile(app, 'profile.triggers.title');
+      await submitNewTrigger(app, 'Driving');
+      await app.pressControl('profile.triggers.rename');
+    },
+  },
   { name: 'profile-about', query, navigate: (app) => openProfile(app, 'profile.about.title') },
   {
     name: 'profile-erase',

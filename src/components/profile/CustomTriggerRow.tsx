@@ -16,7 +16,7 @@ function ActiveTriggerActions({ id, label }: LabeledTrigger) {
   return (
     <View style={styles.actions}>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         variant="plain"
         accessibilityLabel={t('profile.triggers.rename', { label })}
         onPress={() => navigation.navigate('TriggerForm', { triggerId: id })}

@@ -38,6 +38,7 @@ export function PlanSummaryCard() {
           accessibilityLabel={t('profile.summary.edit')}
           variant="secondary"
           isCompact
+          style={styles.editButton}
           onPress={() => navigation.navigate('PlanForm')}
         />
       </View>
@@ -58,5 +59,7 @@ export function PlanSummaryCard() {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING_SCALE.md },
-  titles: { flexGrow: 1, maxWidth: '100%' },
+  // The titles take the free space of the row. The button grows only once it wraps to its own.
+  titles: { flexGrow: 1000, maxWidth: '100%' },
+  editButton: { flexGrow: 1 },
 });

@@ -26,8 +26,8 @@ export function SavingsHistory({ fields, formatValue }: SavingsHistoryProps) {
         {periods.map((period) => (
           <ListRow
             key={period.startDay}
-            title={t('profile.history.since', { date: formatDayAndMonth(period.startDay) })}
-            value={formatValue(period)}
+            title={formatValue(period)}
+            subtitle={t('profile.history.since', { date: formatDayAndMonth(period.startDay) })}
           />
         ))}
       </ListCard>

@@ -28,7 +28,7 @@ export const profile = {
     startFrom: 'Start from',
     weeksFromToday: 'Weeks from today',
     previewTitle: 'Your daily goal',
-    pastDaysNote: 'A change starts today. Past days keep the goal they had.',
+    pastDaysNote: 'A change starts today. Past days keep their goal.',
     endsPauseNote: 'Saving a change also ends the hold.',
     startNew: 'Start a new plan',
     saved: 'Your new plan starts today',

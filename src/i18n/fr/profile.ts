@@ -3,7 +3,7 @@ import type { profile as english } from '../en/profile';
 export const profile: typeof english = {
   sections: { smoking: 'Votre consommation', preferences: 'Préférences', data: 'Vos données' },
   summary: {
-    title: 'Votre programme',
+    title: 'Programme',
     since: 'Depuis le {{date}}',
     edit: 'Modifier votre programme',
     startedFrom: 'Départ',
@@ -32,7 +32,7 @@ export const profile: typeof english = {
     previewTitle: 'Votre objectif du jour',
     pastDaysNote: 'Tout changement commence aujourd’hui. Les jours passés gardent leur objectif.',
     endsPauseNote: 'Enregistrer un changement met aussi fin au palier.',
-    startNew: 'Commencer un nouveau programme',
+    startNew: 'Lancer ce programme',
     saved: 'Votre nouveau programme commence aujourd’hui',
   },
   pause: {

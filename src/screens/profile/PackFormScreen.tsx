@@ -50,6 +50,7 @@ export function PackFormScreen({ navigation }: RootScreenProps<'PackForm'>) {
       header={<ScreenHeader title={t('profile.pack.title')} />}
       footer={<ActionButton label={t('common.save')} onPress={() => form.handleSubmit()} />}
     >
+      <NoteText text={t('profile.pack.relabelNote')} />
       <PackFields form={form} fields={PACK_FIELD_NAMES} />
       <form.AppField name="scope">
         {(field) => (
@@ -59,7 +60,6 @@ export function PackFormScreen({ navigation }: RootScreenProps<'PackForm'>) {
           />
         )}
       </form.AppField>
-      <NoteText text={t('profile.pack.relabelNote')} />
       <SavingsHistory fields={['packPriceCents', 'packSize']} formatValue={formatPack} />
     </ScreenFrame>
   );

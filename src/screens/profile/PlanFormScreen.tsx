@@ -53,7 +53,6 @@ export function PlanFormScreen({ navigation, route }: RootScreenProps<'PlanForm'
           isBanner
         />
       )}
-      <PauseCard />
       <SurfaceCard>
         <form.AppField name="baselinePerDay">
           {(field) => (
@@ -82,6 +81,7 @@ export function PlanFormScreen({ navigation, route }: RootScreenProps<'PlanForm'
         </form.AppField>
       </SurfaceCard>
       <PlanPreview values={values} />
+      <PauseCard />
     </ScreenFrame>
   );
 }

@@ -164,7 +164,7 @@ describe('pack form', () => {
     expect(await services.readStoredState()).toEqual(storedState);
   });
 
-  test('a new price applies from today and is listed after the old one', async () => {
+  test('a new price applies from today and is listed above the old one', async () => {
     await openForm(/^Pack/);
     await enterText('Pack price', '13,5');
     await pressButton('Save');
@@ -172,10 +172,10 @@ describe('pack form', () => {
     await pressButton('Pack, €13.50 for 20');
 
     expect(screen.getAllByText(/^From |for 20$/).map(({ children }) => children[0])).toEqual([
-      'From 10 March',
       '€13.50 for 20',
-      'From 27 January',
+      'From 10 March',
       '€12.00 for 20',
+      'From 27 January',
     ]);
   });
 
