@@ -4,6 +4,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import type { DaySummary } from '../../domain/daySummary';
 import { clampToRange } from '../../domain/limits';
+import type { DayKey } from '../../domain/model';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ChartScale } from './chartScale';
@@ -29,26 +30,37 @@ export function ChartTouchArea(props: ChartTouchAreaProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatLongDay } = useFormatters();
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [selectedDayKey, setSelectedDayKey] = useState<DayKey>();
   const touchedIndexRef = useRef(0);
 
+  // A change of range keeps the selection only while it contains that day.
+  const selectedIndex = days.findIndex(({ dayKey }) => dayKey === selectedDayKey);
+  const hasSelection = selectedIndex >= 0;
   const indexRange = { min: 0, max: days.length - 1 };
-  const dayIndex = clampToRange(selectedIndex ?? indexRange.max, indexRange);
+  const dayIndex = hasSelection ? selectedIndex : indexRange.max;
   const day = days[dayIndex];
   const label = day ? formatLongDay(day.dayKey) : '';
   const value = day?.isLogged ? describeDay(day, dayIndex) : t('tracking.day.unlogged');
 
+  const selectDay = (index: number) =>
+    setSelectedDayKey(days[clampToRange(index, indexRange)]?.dayKey);
+  const clearSelection = () => setSelectedDayKey(undefined);
+
   function startTouch({ nativeEvent }: GestureResponderEvent): void {
     const touchedIndex = scale.getDayIndex(nativeEvent.locationX);
     touchedIndexRef.current = touchedIndex;
-    setSelectedIndex(touchedIndex === selectedIndex ? null : touchedIndex);
+    if (touchedIndex === selectedIndex) {
+      clearSelection();
+    } else {
+      selectDay(touchedIndex);
+    }
   }
 
   function moveTouch({ nativeEvent }: GestureResponderEvent): void {
     const touchedIndex = scale.getDayIndex(nativeEvent.locationX);
     if (touchedIndex !== touchedIndexRef.current) {
       touchedIndexRef.current = touchedIndex;
-      setSelectedIndex(touchedIndex);
+      selectDay(touchedIndex);
     }
   }
 
@@ -63,15 +75,15 @@ export function ChartTouchArea(props: ChartTouchAreaProps) {
       aria-valuetext={t('common.labeledValue', { label, value })}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
-        setSelectedIndex(dayIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        selectDay(dayIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
       onStartShouldSetResponder={() => true}
       onResponderGrant={startTouch}
       onResponderMove={moveTouch}
-      onResponderTerminate={() => setSelectedIndex(null)}
+      onResponderTerminate={clearSelection}
       style={styles.area}
     >
-      {selectedIndex !== null && (
+      {hasSelection && (
         <>
           <View
             style={[styles.highlight, { left: dayIndex * scale.slotWidth, width: scale.slotWidth }]}

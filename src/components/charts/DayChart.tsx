@@ -51,12 +51,12 @@ export function DayChart(props: DayChartProps) {
       <ValueAxis labels={ticks.map(formatTick)} height={height} />
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View style={{ height }}>
-          {/* The key clears the selection and replays the growth when the range changes. */}
-          <ChartTouchArea key={days.length} {...touchProps} scale={scale}>
+          <ChartTouchArea {...touchProps} scale={scale}>
             <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
               <Path d={buildGridPath(scale, ticks)} stroke={colors.border} />
             </Svg>
-            <GrowingLayer baselineY={scale.baselineY}>
+            {/* The key replays the growth when the range changes. */}
+            <GrowingLayer key={days.length} baselineY={scale.baselineY}>
               <Svg aria-hidden width={width} height={height}>
                 {renderSeries(scale)}
                 <Path d={gapsPath} fill="none" stroke={colors.outline} strokeWidth={1.2} />
