@@ -21,18 +21,21 @@ export function DayRow({ day, daysAgo }: { day: DaySummary; daysAgo: number }) {
   if (!day.isLogged) {
     return <ListRow title={title} subtitle={t('tracking.day.unlogged')} onPress={openDay} />;
   }
-  const details = [
-    t('tracking.day.resisted', { count: day.resistedCount }),
-    day.quota === null
-      ? t('tracking.day.beforePlan')
-      : t('tracking.day.saved', { amount: formatMoney(day.savedCents) }),
-  ];
+  const resisted = t('tracking.day.resisted', { count: day.resistedCount });
+  const amount = formatMoney(day.savedCents);
+  const beforePlan = day.quota === null ? t('tracking.day.beforePlan') : null;
+  const details = [resisted, beforePlan ?? amount];
   const countText = formatSmokedCount(day);
   return (
     <ListRow
       title={title}
       subtitle={(day.isSmokeFree ? [t('tracking.day.smokeFree'), ...details] : details).join(' · ')}
-      accessibilityLabel={[title, describeSmokedCount(day, t), ...details].join(', ')}
+      accessibilityLabel={[
+        title,
+        describeSmokedCount(day, t),
+        resisted,
+        beforePlan ?? t('tracking.day.saved', { amount }),
+      ].join(', ')}
       // `value` can wrap under the title, which large text needs.
       value={isLargeText ? countText : undefined}
       trailing={
