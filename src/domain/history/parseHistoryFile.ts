@@ -64,7 +64,7 @@ function createEmptyResultError(
     return new HistoryFileError('noRows');
   }
   const hasOnlyDates =
-    format === 'spreadsheet' &&
+    (format === 'spreadsheet' || format === 'calando') &&
     countHeader === undefined &&
     rows.some(({ date }) => date.dayFirst ?? date.monthFirst) &&
     rows.every(({ timeText }) => !timeText);

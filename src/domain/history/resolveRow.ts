@@ -59,8 +59,7 @@ export function resolveRow(
   const isDayTotal =
     content.kind === 'cigarettes' &&
     (countHeader !== undefined ||
-      format === 'calando' ||
-      (timeText === '' && content.triggerLabels.some(Boolean)));
+      (timeText === '' && (format === 'calando' || content.triggerLabels.some(Boolean))));
   return isDayTotal && !timeText
     ? { rowNumber, dayKey, timestamp: null, ...content }
     : { kind: 'unreadable', value: `${dateText} ${timeText ?? ''}`.trim() };

@@ -96,6 +96,16 @@ describe('refusals', () => {
       { code: 'outcomeColumn', value: 'Resisted' },
     ],
     [
+      'cravings among the rows',
+      'Date,Time,Type\n2025-05-12,8:00,smoked\n2025-05-12,9:00,resisted',
+      { code: 'outcomeColumn', value: 'Type' },
+    ],
+    [
+      'a type without a count',
+      'Date,Type,Sticks\n2025-05-12,Cigarette,9',
+      { code: 'missingCountColumn' },
+    ],
+    [
       'an unclosed quote',
       'Date,Count,Note\n2025-05-12,9,"long day\n2025-05-13,4,',
       { code: 'invalidQuotes', rowNumber: 2 },

@@ -48,7 +48,7 @@ export function parseCalandoCsv({ headers, rows }: CsvTable): SourceFile | null 
   return {
     format: 'calando',
     rows: rows.map((row) => {
-      const time = getCell(row, timeIndex);
+      const time = timeIndex === undefined ? undefined : getCell(row, timeIndex);
       return {
         rowNumber: row.rowNumber,
         dateText: getCell(row, dateIndex),

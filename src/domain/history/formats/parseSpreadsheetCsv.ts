@@ -7,16 +7,25 @@ import { createCigaretteContent, type SourceFile, type SourceRow } from '../hist
 
 const SUMMARY_PATTERN = /^((grand |sub|sous-)?tota(l|ux)|sum|somme|average|moyenne)/i;
 const TRIGGER_SEPARATOR_PATTERN = /[,;|]/;
+const CRAVING_TYPE_PATTERN = /craving|urge|envie|r[eé]sist|held on|tenu bon/i;
+
+/** Beside counts, a `Resisted` column is a second count and not the outcome of its row. */
+function assertOnlyCigarettes({ headers, rows }: CsvTable, hasCounts: boolean): void {
+  const typeIndex = findColumnIndex(headers, 'type');
+  const hasCravingRows = rows.some((row) => CRAVING_TYPE_PATTERN.test(getCell(row, typeIndex)));
+  const outcomeIndex = hasCounts ? undefined : findColumnIndex(headers, 'outcome');
+  const columnIndex = hasCravingRows ? typeIndex : outcomeIndex;
+  if (columnIndex !== undefined) {
+    throw new HistoryFileError('outcomeColumn', { value: headers[columnIndex] });
+  }
+}
 
 export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
   const dateIndex = findColumnIndex(headers, 'date');
   const timeIndex = findColumnIndex(headers, 'time');
   const countIndex = findColumnIndex(headers, 'count');
-  const outcomeIndex = findColumnIndex(headers, 'outcome');
   const triggerIndexes = listTriggerIndexes(headers);
-  if (countIndex === undefined && outcomeIndex !== undefined) {
-    throw new HistoryFileError('outcomeColumn', { value: headers[outcomeIndex] });
-  }
+  assertOnlyCigarettes({ headers, rows }, countIndex !== undefined);
 
   function readContent(row: CsvRow): SourceRow['content'] {
     const countText = countIndex === undefined ? '1' : getCell(row, countIndex);
