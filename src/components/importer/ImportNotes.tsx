@@ -3,7 +3,7 @@ import { MAX_VALUE_LENGTH } from '../../domain/history/cellText';
 import { useAppState } from '../../hooks/useAppStore';
 import type { ImportPreview } from '../../store/historyTransferActions';
 import { AppText } from '../common/AppText';
-import { Divider } from '../common/Divider';
+import { SurfaceCard } from '../common/SurfaceCard';
 
 const MAX_LISTED_LABELS = 6;
 
@@ -39,13 +39,14 @@ export function ImportNotes({ preview }: { preview: ImportPreview }) {
   ].filter((note) => note !== null);
 
   return (
-    <>
-      {notes.length > 0 && <Divider />}
-      {notes.map((note) => (
-        <AppText key={note} preset="caption" color="textSecondary">
-          {note}
-        </AppText>
-      ))}
-    </>
+    notes.length > 0 && (
+      <SurfaceCard>
+        {notes.map((note) => (
+          <AppText key={note} preset="caption" color="textSecondary">
+            {note}
+          </AppText>
+        ))}
+      </SurfaceCard>
+    )
   );
 }

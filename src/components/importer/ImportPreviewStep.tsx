@@ -6,12 +6,11 @@ import { ScreenFrame } from '../common/ScreenFrame';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SectionTitle } from '../common/SectionTitle';
 import { SurfaceCard } from '../common/SurfaceCard';
-import { TextLink } from '../common/TextLink';
 import { DateOrderQuestion } from './DateOrderQuestion';
+import { ImportFooter } from './ImportFooter';
 import { ImportNotes } from './ImportNotes';
 import { ImportTotals } from './ImportTotals';
 import { SkippedRows } from './SkippedRows';
-import { TransferButton } from './TransferButton';
 
 interface ImportPreviewStepProps {
   preview: ImportPreview;
@@ -22,30 +21,11 @@ export function ImportPreviewStep({ preview, transfer }: ImportPreviewStepProps)
   const { t } = useTranslation();
   const { file, history, dateOrder, summary } = preview;
   const hasEntries = summary.range !== null;
-  const footer = (
-    <>
-      {hasEntries ? (
-        <TransferButton
-          tasks={['reading', 'writing']}
-          transfer={transfer}
-          label={t('importer.preview.confirm')}
-          onPress={() => transfer.confirmImport(preview)}
-        />
-      ) : (
-        <TransferButton
-          tasks={['reading']}
-          transfer={transfer}
-          label={t('importer.import.chooseAnother')}
-          onPress={transfer.pickFile}
-        />
-      )}
-      <TextLink label={t('common.cancel')} onPress={transfer.cancelImport} />
-    </>
-  );
+  const onConfirm = hasEntries ? () => transfer.confirmImport(preview) : undefined;
   return (
     <ScreenFrame
       header={<ScreenHeader title={t('importer.preview.screenTitle')} />}
-      footer={footer}
+      footer={<ImportFooter transfer={transfer} onConfirm={onConfirm} />}
     >
       {history.ambiguousDate && (
         <DateOrderQuestion
@@ -71,9 +51,9 @@ export function ImportPreviewStep({ preview, transfer }: ImportPreviewStepProps)
           />
         )}
         <ImportTotals summary={summary} />
-        <ImportNotes preview={preview} />
       </SurfaceCard>
       <SkippedRows preview={preview} />
+      <ImportNotes preview={preview} />
     </ScreenFrame>
   );
 }

@@ -6,8 +6,7 @@ import type { RefusedImport } from '../../store/historyTransferActions';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { ScreenHeader } from '../common/ScreenHeader';
-import { TextLink } from '../common/TextLink';
-import { TransferButton } from './TransferButton';
+import { ImportFooter } from './ImportFooter';
 
 interface ImportRefusalStepProps {
   refusal: RefusedImport['refusal'];
@@ -22,19 +21,11 @@ export function ImportRefusalStep({ refusal, transfer }: ImportRefusalStepProps)
       ? t(`backup.fileRefusals.${refusal}`)
       : t(`importer.refusals.${refusal.code}`, { replace: refusal.details });
   useEffect(() => device.announceText(cause), [device, cause]);
-  const footer = (
-    <>
-      <TransferButton
-        tasks={['reading']}
-        transfer={transfer}
-        label={t('importer.import.chooseAnother')}
-        onPress={transfer.pickFile}
-      />
-      <TextLink label={t('common.cancel')} onPress={transfer.cancelImport} />
-    </>
-  );
   return (
-    <ScreenFrame header={<ScreenHeader title={t('importer.title')} />} footer={footer}>
+    <ScreenFrame
+      header={<ScreenHeader title={t('importer.title')} />}
+      footer={<ImportFooter transfer={transfer} />}
+    >
       <EmptyPlaceholder icon="document-outline" title={t('importer.refusalTitle')} body={cause} />
     </ScreenFrame>
   );

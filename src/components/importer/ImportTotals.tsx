@@ -21,7 +21,8 @@ export function ImportTotals({ summary }: { summary: ImportSummary }) {
   }));
   return (
     <>
-      <MetricRow metrics={metrics} valuePreset="numeral" />
+      <MetricRow metrics={metrics.slice(0, 1)} valuePreset="numeral" />
+      {metrics.length > 1 && <MetricRow metrics={metrics.slice(1)} />}
       <AppText preset="label" isCentered>
         {start === end ? start : t('importer.preview.range', { start, end })}
       </AppText>

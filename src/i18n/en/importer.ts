@@ -47,7 +47,7 @@ export const importer = {
     smokeFreeDayCount_other: 'Smoke-free days',
     newTriggers: 'New triggers: {{labels}}',
     droppedLabels:
-      'Added without their trigger, because you can have 20 of your own, of up to 24 characters: {{labels}}',
+      'Triggers left out, as you can have 20 of your own, of up to 24 characters: {{labels}}',
     unusedHeaders: 'Columns not used: {{labels}}',
     beforePlan: 'Days before your plan show their count, with no goal and no savings.',
     nothingTitle: 'Nothing new to add',
