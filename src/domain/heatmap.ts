@@ -20,7 +20,7 @@ export interface DayTimestamps {
   timestamps: number[];
 }
 
-export interface HeatmapPeak {
+interface HeatmapPeak {
   dayType: 'weekdays' | 'weekends' | 'anyDay';
   startMinute: number;
   endMinute: number;
