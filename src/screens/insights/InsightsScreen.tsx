@@ -10,22 +10,19 @@ import { QuotaCalendar } from '../../components/insights/QuotaCalendar';
 import { TopTriggerCard } from '../../components/insights/TopTriggerCard';
 import { WeekComparisonCard } from '../../components/insights/WeekComparisonCard';
 import type { DayKey } from '../../domain/model';
+import { useMilestones } from '../../hooks/useMilestones';
 import { useStateQuery } from '../../hooks/useStateQuery';
-import {
-  loadCalendarPage,
-  loadInsightsOverview,
-  loadMilestones,
-} from '../../store/insightsQueries';
+import { loadCalendarPage, loadInsightsOverview } from '../../store/insightsQueries';
 
 function InsightsContent() {
   // Undefined follows the current month.
   const [monthStart, setMonthStart] = useState<DayKey>();
-  // The repository runs queries in this order, so the all-time one never delays the others.
   const overview = useStateQuery(loadInsightsOverview);
   const calendar = useStateQuery(
     useCallback((database, state) => loadCalendarPage(database, state, monthStart), [monthStart]),
   );
-  const milestones = useStateQuery(loadMilestones);
+  // Declared last, so that the all-time query is queued after the two others.
+  const milestones = useMilestones();
 
   if (!overview.data) {
     const retryQueries = () => [overview, calendar, milestones].forEach(({ retry }) => retry());

@@ -9,8 +9,7 @@ import { SectionTitle } from '../../components/common/SectionTitle';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { MilestoneItem } from '../../components/insights/MilestoneItem';
 import { MILESTONE_METRICS, type Milestone } from '../../domain/milestones';
-import { useStateQuery } from '../../hooks/useStateQuery';
-import { loadMilestones } from '../../store/insightsQueries';
+import { useMilestones } from '../../hooks/useMilestones';
 
 function MilestoneSections({ milestones }: { milestones: Milestone[] }) {
   const { t } = useTranslation();
@@ -45,7 +44,7 @@ function MilestoneSections({ milestones }: { milestones: Milestone[] }) {
 
 export function MilestonesScreen() {
   const { t } = useTranslation();
-  const query = useStateQuery(loadMilestones);
+  const query = useMilestones();
   return (
     <ScreenFrame header={<ScreenHeader title={t('insights.milestones.title')} />}>
       {query.data ? <MilestoneSections milestones={query.data} /> : <QueryFallback query={query} />}

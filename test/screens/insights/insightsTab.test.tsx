@@ -114,6 +114,7 @@ describe('the calendar', () => {
 
     expect(screen.getByLabelText('Tuesday 3 March, 12 of 18, within your goal')).toBeOnTheScreen();
     expect(screen.getByText('Within goal: 9')).toBeOnTheScreen();
+    expect(screen.getByLabelText('14 days within goal: 13 of 14')).toBeOnTheScreen();
   });
 
   test('has no button for a day after today or an unlogged day before the plan', async () => {
