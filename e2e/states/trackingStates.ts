@@ -55,6 +55,9 @@ function backfillYesterday(count: string): Step[] {
 const openToday = pressButton('today.timeline.title');
 const openBackfill = [openTracking, pressButton('tracking.backfill.title')];
 const logFirstCigarette = [pressButton('today.logCigarette'), pressButton('common.skip')];
+const logFirstCraving = (
+  ['today.startCraving', 'common.skip', 'craving.resisted', 'common.done'] as const
+).map(pressButton);
 
 export const TRACKING_STATES: ScreenState[] = [
   buildState('7-days', 'week-4', openTracking),
@@ -94,5 +97,5 @@ export const TRACKING_STATES: ScreenState[] = [
     enterBackfillCount('9'),
     pressButton('tracking.backfill.save'),
   ),
-  buildState('backfill-first-day', 'first-day', ...logFirstCigarette, ...openBackfill),
+  buildState('backfill-first-day', 'first-day', ...logFirstCraving, ...openBackfill),
 ];

@@ -1,5 +1,6 @@
 /** The view models of Tracking and of day detail. */
 import { ALL_DAYS, getTrailingRange } from '../../domain/calendar';
+import { listDayEntries, type DayEntry } from '../../domain/dayEntries';
 import {
   clipRange,
   getHistoryStartDay,
@@ -9,7 +10,6 @@ import {
   type DaySummary,
   type SummaryContext,
 } from '../../domain/daySummary';
-import { listDayEntries, type DayEntry } from '../../domain/dayEntries';
 import { sumDays } from '../../domain/dayTotals';
 import type { DayKey } from '../../domain/model';
 import { computeRangeTotals, type RangeDayCount, type RangeTotals } from '../../domain/rangeTotals';

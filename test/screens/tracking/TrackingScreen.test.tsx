@@ -30,7 +30,7 @@ const HISTORY: TestOptions = {
   smokeFreeDays: ['2026-03-08'],
 };
 
-async function openTracking(options: TestOptions = HISTORY) {
+async function openTracking(options = HISTORY) {
   const services = await renderApp(options);
   await openTab('Tracking');
   return services;
