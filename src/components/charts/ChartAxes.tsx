@@ -19,7 +19,7 @@ function AxisLabel({ text, style }: { text: string; style?: TextStyle }) {
   );
 }
 
-/** `labels` are top first. Half of a label's line height is `PLOT_PADDING`, which aligns it. */
+/** `labels` are top first. Half of a label's line height equals the plot's padding. */
 export function ValueAxis({ labels, height }: { labels: string[]; height: number }) {
   return (
     <View aria-hidden style={[styles.valueAxis, { height }]}>

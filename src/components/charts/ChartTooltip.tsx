@@ -7,11 +7,11 @@ import { AppText } from '../common/AppText';
 interface ChartTooltipProps {
   title: string;
   text: string;
-  /** The horizontal position, from 0 to 1. The tooltip never leaves the width of its parent. */
+  /** The horizontal position, from 0 to 1. The tooltip never leaves the width of the card. */
   position: number;
 }
 
-/** The values of the touched day, above the plot, where the finger does not cover them. */
+/** The values of the touched day, over the top of the card, where the finger does not cover them. */
 export function ChartTooltip({ title, text, position }: ChartTooltipProps) {
   const styles = useStyles();
   const textProps = { color: 'surface', maxFontSizeMultiplier: FIXED_SHAPE_FONT_SCALE } as const;
@@ -34,8 +34,9 @@ export function ChartTooltip({ title, text, position }: ChartTooltipProps) {
 const useStyles = createThemedStyles((colors) => ({
   track: {
     position: 'absolute',
-    bottom: '100%',
-    width: '100%',
+    top: SPACING_SCALE.md,
+    left: SPACING_SCALE.md,
+    right: SPACING_SCALE.md,
     flexDirection: 'row',
     pointerEvents: 'none',
   },

@@ -1,18 +1,27 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { SPACING_SCALE } from '../../constants/layout';
+import type { DaySummary } from '../../domain/daySummary';
+import type { DayKey } from '../../domain/model';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useColorTokens } from '../../hooks/useColorTokens';
+import { useFormatters } from '../../hooks/useFormatters';
 import { DayAxis, ValueAxis } from './ChartAxes';
 import { buildGapsPath, buildGridPath } from './chartPaths';
 import { createChartScale, type ChartScale } from './chartScale';
-import { ChartTouchArea, type ChartTouchAreaProps } from './ChartTouchArea';
+import { ChartTooltip } from './ChartTooltip';
+import { ChartTouchArea } from './ChartTouchArea';
 
 const GROW_DURATION_MS = 350;
 
-interface DayChartProps extends Omit<ChartTouchAreaProps, 'scale' | 'children'> {
+interface DayChartProps {
+  accessibilityLabel: string;
+  days: DaySummary[];
+  /** The values of a logged day, in words. */
+  describeDay: (day: DaySummary, dayIndex: number) => string;
   height: number;
   /** The result of `listAxisTicks`. */
   ticks: [number, number, number];
@@ -34,24 +43,52 @@ function GrowingLayer({ baselineY, children }: { baselineY: number; children: Re
   );
 }
 
-/** The axes, the grid, the gap markers and the touch handling of a chart with one slot per day. */
+/** The selected day and its texts. A change of range keeps it only while it contains that day. */
+function useDaySelection({ days, describeDay }: DayChartProps) {
+  const { t } = useTranslation();
+  const { formatLongDay } = useFormatters();
+  const [selectedDayKey, setSelectedDayKey] = useState<DayKey>();
+  const foundIndex = days.findIndex(({ dayKey }) => dayKey === selectedDayKey);
+  const selectedIndex = foundIndex < 0 ? null : foundIndex;
+  const dayIndex = selectedIndex ?? days.length - 1;
+  const day = days[dayIndex];
+  return {
+    selectedIndex,
+    selectDay: (index: number | null) =>
+      setSelectedDayKey(index === null ? undefined : days[index]?.dayKey),
+    label: day ? formatLongDay(day.dayKey) : '',
+    value: day?.isLogged ? describeDay(day, dayIndex) : t('tracking.day.unlogged'),
+  };
+}
+
+/**
+ * The axes, the grid, the gap markers and the tooltip of a chart with one slot per day. Render it
+ * directly in a `ChartCard`, which positions the tooltip.
+ */
 export function DayChart(props: DayChartProps) {
-  const { height, ticks, formatTick = String, renderSeries, ...touchProps } = props;
-  const { days } = touchProps;
+  const { accessibilityLabel, days, height, ticks, formatTick = String, renderSeries } = props;
+  const { t } = useTranslation();
   const colors = useColorTokens();
+  const { selectedIndex, selectDay, label, value } = useDaySelection(props);
   const [width, setWidth] = useState(0);
   const scale = createChartScale({ width, height, dayCount: days.length, axisMax: ticks[0] });
-  const gapsPath = buildGapsPath(
-    scale,
-    days.map(({ isLogged }) => !isLogged),
-  );
+  const isGap = days.map(({ isLogged }) => !isLogged);
 
   return (
-    <View style={styles.chart}>
-      <ValueAxis labels={ticks.map(formatTick)} height={height} />
-      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <View style={{ height }}>
-          <ChartTouchArea {...touchProps} scale={scale}>
+    <>
+      <View style={styles.chart}>
+        <ValueAxis labels={ticks.map(formatTick)} height={height} />
+        <View
+          style={styles.plot}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <ChartTouchArea
+            accessibilityLabel={accessibilityLabel}
+            valueText={t('common.labeledValue', { label, value })}
+            scale={scale}
+            selectedIndex={selectedIndex}
+            onSelect={selectDay}
+          >
             <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
               <Path d={buildGridPath(scale, ticks)} stroke={colors.border} />
             </Svg>
@@ -59,14 +96,22 @@ export function DayChart(props: DayChartProps) {
             <GrowingLayer key={days.length} baselineY={scale.baselineY}>
               <Svg aria-hidden width={width} height={height}>
                 {renderSeries(scale)}
-                <Path d={gapsPath} fill="none" stroke={colors.outline} strokeWidth={1.2} />
+                <Path
+                  d={buildGapsPath(scale, isGap)}
+                  fill="none"
+                  stroke={colors.outline}
+                  strokeWidth={1.2}
+                />
               </Svg>
             </GrowingLayer>
           </ChartTouchArea>
+          <DayAxis dayKeys={days.map(({ dayKey }) => dayKey)} />
         </View>
-        <DayAxis dayKeys={days.map(({ dayKey }) => dayKey)} />
       </View>
-    </View>
+      {selectedIndex !== null && (
+        <ChartTooltip title={label} text={value} position={(selectedIndex + 0.5) / days.length} />
+      )}
+    </>
   );
 }
 

@@ -2,7 +2,7 @@
 import { clampToRange } from '../../domain/limits';
 
 /** The space above the top grid line and under the baseline, where a stroke or a dot overhangs. */
-export const PLOT_PADDING = 8;
+const PLOT_PADDING = 8;
 
 const MAX_BAR_WIDTH = 22;
 const BAR_WIDTH_RATIO = 0.68;
@@ -31,14 +31,16 @@ export function listAxisTicks(maxValue: number, unit = 1): [number, number, numb
 export function createChartScale({ width, height, dayCount, axisMax }: ScaleOptions) {
   const slotWidth = width / dayCount;
   const baselineY = height - PLOT_PADDING;
+  const indexRange = { min: 0, max: dayCount - 1 };
   return {
     width,
+    height,
+    indexRange,
     slotWidth,
     baselineY,
     barWidth: Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH),
     getCenterX: (dayIndex: number) => (dayIndex + 0.5) * slotWidth,
     getY: (value: number) => baselineY - (value / axisMax) * (baselineY - PLOT_PADDING),
-    getDayIndex: (x: number) =>
-      clampToRange(Math.floor(x / slotWidth), { min: 0, max: dayCount - 1 }),
+    getDayIndex: (x: number) => clampToRange(Math.floor(x / slotWidth), indexRange),
   };
 }
