@@ -1,23 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextStyle } from 'react-native';
-import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
+import { StyleSheet, View } from 'react-native';
 import type { DayKey } from '../../domain/model';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText } from '../common/AppText';
-
-function AxisLabel({ text, style }: { text: string; style?: TextStyle }) {
-  return (
-    <AppText
-      preset="micro"
-      color="textSecondary"
-      maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
-      style={style}
-    >
-      {text}
-    </AppText>
-  );
-}
+import { AxisLabel } from './AxisLabel';
 
 /** `labels` are top first. Half of a label's line height equals the plot's padding. */
 export function ValueAxis({ labels, height }: { labels: string[]; height: number }) {

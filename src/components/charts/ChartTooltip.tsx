@@ -4,47 +4,32 @@ import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { AppText } from '../common/AppText';
 
-interface ChartTooltipProps {
-  title: string;
-  text: string;
-  /** The horizontal position, from 0 to 1. The tooltip never leaves the width of the card. */
-  position: number;
-}
-
-/** The values of the touched day, over the top of the card, where the finger does not cover them. */
-export function ChartTooltip({ title, text, position }: ChartTooltipProps) {
+/** The values of the touched day, over the header of the card, where the finger does not hide them. */
+export function ChartTooltip({ title, text }: { title: string; text: string }) {
   const styles = useStyles();
   const textProps = { color: 'surface', maxFontSizeMultiplier: FIXED_SHAPE_FONT_SCALE } as const;
   return (
-    <View style={styles.track}>
-      <View style={{ flexGrow: position }} />
-      <View style={styles.bubble}>
-        <AppText preset="micro" {...textProps}>
-          {title}
-        </AppText>
-        <AppText preset="captionStrong" {...textProps}>
-          {text}
-        </AppText>
-      </View>
-      <View style={{ flexGrow: 1 - position }} />
+    <View style={styles.tooltip}>
+      <AppText preset="caption" {...textProps}>
+        {title}
+      </AppText>
+      <AppText preset="bodyStrong" {...textProps}>
+        {text}
+      </AppText>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: {
+  tooltip: {
     position: 'absolute',
-    top: SPACING_SCALE.md,
-    left: SPACING_SCALE.md,
-    right: SPACING_SCALE.md,
-    flexDirection: 'row',
-    pointerEvents: 'none',
-  },
-  bubble: {
-    flexShrink: 1,
+    top: SPACING_SCALE.sm,
+    left: SPACING_SCALE.sm,
+    right: SPACING_SCALE.sm,
     paddingHorizontal: SPACING_SCALE.md,
-    paddingVertical: 6,
+    paddingVertical: 7,
     borderRadius: CORNER_RADII.tile,
     backgroundColor: colors.text,
+    pointerEvents: 'none',
   },
 }));

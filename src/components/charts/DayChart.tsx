@@ -108,9 +108,7 @@ export function DayChart(props: DayChartProps) {
           <DayAxis dayKeys={days.map(({ dayKey }) => dayKey)} />
         </View>
       </View>
-      {selectedIndex !== null && (
-        <ChartTooltip title={label} text={value} position={(selectedIndex + 0.5) / days.length} />
-      )}
+      {selectedIndex !== null && <ChartTooltip title={label} text={value} />}
     </>
   );
 }
