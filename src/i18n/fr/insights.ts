@@ -75,7 +75,7 @@ export const insights: typeof english = {
     resistedCount_other: '{{value}} envies surmontées',
     avoidedCount_one: '{{value}} cigarette évitée',
     avoidedCount_other: '{{value}} cigarettes évitées',
-    savedCents: '{{value}} d’économies',
+    savedCents: '{{value}} économisés',
     withinQuotaDayCount_one: '{{value}} jour dans l’objectif',
     withinQuotaDayCount_other: '{{value}} jours dans l’objectif',
     smokeFreeDayCount_one: '{{value}} jour sans cigarette',
