@@ -27,7 +27,12 @@ export default defineConfig({
       workers: 1,
       timeout: 0,
     },
-    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e',
+      testMatch: 'screenshots.ts',
+      use: { deviceScaleFactor: 1.5 },
+    },
   ],
   webServer: {
     command: `npm run build:preview && sirv dev/dist --quiet --port ${port}`,

@@ -13,6 +13,11 @@ async function startPreview(): Promise<void> {
   const isPermissionDenied = parameters.get('permission') === 'denied';
   const device = createBrowserDevice(Number(parameters.get('toastTimeout')));
   reportFontScale(Number(parameters.get('fontScale') ?? 1));
+  if (parameters.get('failRender') === '1') {
+    device.keepScreenAwake = () => {
+      throw new Error('failRender=1 makes the craving screen throw');
+    };
+  }
   const services = {
     repository: await createPreviewRepository(parameters, device.getTimeZone()),
     scheduler: new FakeScheduler(isPermissionDenied ? 'denied' : 'undetermined'),

@@ -1,10 +1,8 @@
 /** Writes `screenshots/<variant>/<state>.png`, and `<state>.full.png` when the content scrolls. */
-import { test, type Page } from '@playwright/test';
-import { AppDriver } from './support/AppDriver';
-import { SCREEN_STATES } from './support/screenStates';
-import { VARIANTS } from './support/variants';
+import type { Page } from '@playwright/test';
+import { defineStateTests, SETTLE_TIMEOUT_MS } from './support/defineStateTests';
 
-const SETTLE_TIMEOUT_MS = 400;
+const MAX_HEIGHT = 2200;
 
 function measureHiddenHeight(page: Page): Promise<number> {
   return page.evaluate(() => {
@@ -16,26 +14,15 @@ function measureHiddenHeight(page: Page): Promise<number> {
   });
 }
 
-for (const { name: variantName, language, options } of VARIANTS) {
-  test.describe(variantName, () => {
-    test.use({ ...options, deviceScaleFactor: 1.5 });
+defineStateTests(async ({ page, state, variantName }) => {
+  const basePath = `screenshots/${variantName}/${state.name}`;
+  await page.screenshot({ path: `${basePath}.png` });
 
-    for (const { name, query, now, navigate } of SCREEN_STATES) {
-      test(name, async ({ page }) => {
-        const app = new AppDriver(page, language);
-        await app.openApp(query, now);
-        await navigate?.(app);
-        await page.waitForTimeout(SETTLE_TIMEOUT_MS);
-        await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
-
-        const hiddenHeight = await measureHiddenHeight(page);
-        if (hiddenHeight > 0) {
-          const { width, height } = options.viewport;
-          await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, 2200) });
-          await page.waitForTimeout(SETTLE_TIMEOUT_MS);
-          await page.screenshot({ path: `screenshots/${variantName}/${name}.full.png` });
-        }
-      });
-    }
-  });
-}
+  const viewport = page.viewportSize()!;
+  const fullHeight = Math.min(viewport.height + (await measureHiddenHeight(page)), MAX_HEIGHT);
+  if (fullHeight > viewport.height) {
+    await page.setViewportSize({ ...viewport, height: fullHeight });
+    await page.waitForTimeout(SETTLE_TIMEOUT_MS);
+    await page.screenshot({ path: `${basePath}.full.png` });
+  }
+});

@@ -6,6 +6,7 @@ import { chromium } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { findChromium } from '../e2e/support/findChromium';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../assets');
 
@@ -20,8 +21,7 @@ const ICON_SIZES = {
 };
 
 async function renderIcons() {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const [name, size] of Object.entries(ICON_SIZES)) {
     const svg = readFileSync(path.join(ASSETS_DIRECTORY, 'source', `${name}.svg`), 'utf8');

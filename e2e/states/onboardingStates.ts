@@ -23,5 +23,11 @@ export const ONBOARDING_STATES: ScreenState[] = [
     },
   },
   { name: 'launch-open-failed', query: 'failOpen=1', logsError: true },
+  {
+    name: 'launch-crash',
+    query: 'scenario=week-4&failRender=1',
+    logsError: true,
+    navigate: (app) => app.pressControl('today.startCraving'),
+  },
   { name: 'launch-newer-schema', query: 'failOpen=newer', logsError: true },
 ];

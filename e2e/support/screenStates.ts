@@ -1,13 +1,19 @@
-import { readdirSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import path from 'node:path';
-import type { ScreenState } from './AppDriver';
+import { BACKUP_STATES } from '../states/backupStates';
+import { IMPORTER_STATES } from '../states/importerStates';
+import { INSIGHTS_STATES } from '../states/insightsStates';
+import { NOTIFICATION_STATES } from '../states/notificationStates';
+import { ONBOARDING_STATES } from '../states/onboardingStates';
+import { PROFILE_STATES } from '../states/profileStates';
+import { TODAY_STATES } from '../states/todayStates';
+import { TRACKING_STATES } from '../states/trackingStates';
 
-const statesDirectory = path.join(__dirname, '../states');
-
-export const SCREEN_STATES = readdirSync(statesDirectory).flatMap(
-  (fileName) =>
-    Object.values(
-      createRequire(__filename)(path.join(statesDirectory, fileName)) as object,
-    ).flat() as ScreenState[],
-);
+export const SCREEN_STATES = [
+  ...BACKUP_STATES,
+  ...IMPORTER_STATES,
+  ...INSIGHTS_STATES,
+  ...NOTIFICATION_STATES,
+  ...ONBOARDING_STATES,
+  ...PROFILE_STATES,
+  ...TODAY_STATES,
+  ...TRACKING_STATES,
+];

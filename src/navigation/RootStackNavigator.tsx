@@ -1,21 +1,46 @@
+import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useAppState } from '../hooks/useAppStore';
 import { useReduceMotion } from '../hooks/useReduceMotion';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
+import { CopingPlanFormScreen } from '../screens/coping/CopingPlanFormScreen';
+import { CopingPlansScreen } from '../screens/coping/CopingPlansScreen';
+import { ReasonFormScreen } from '../screens/coping/ReasonFormScreen';
+import { ReasonsScreen } from '../screens/coping/ReasonsScreen';
 import { CravingScreen } from '../screens/craving/CravingScreen';
 import { DiscardChangesScreen } from '../screens/forms/DiscardChangesScreen';
+import { HistoryTransferScreen } from '../screens/importer/HistoryTransferScreen';
+import { MilestonesScreen } from '../screens/insights/MilestonesScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { OnboardingFlowScreen } from '../screens/onboarding/OnboardingFlowScreen';
+import { AboutScreen } from '../screens/profile/AboutScreen';
+import { BaselineFormScreen } from '../screens/profile/BaselineFormScreen';
+import { EraseDataScreen } from '../screens/profile/EraseDataScreen';
+import { PackFormScreen } from '../screens/profile/PackFormScreen';
+import { PlanFormScreen } from '../screens/profile/PlanFormScreen';
+import { ReplanOfferScreen } from '../screens/profile/ReplanOfferScreen';
+import { TriggerFormScreen } from '../screens/profile/TriggerFormScreen';
+import { TriggersScreen } from '../screens/profile/TriggersScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
 import { HourPickerScreen } from '../screens/today/HourPickerScreen';
 import { TriggerSheetScreen } from '../screens/today/TriggerSheetScreen';
 import { UnloggedDaysScreen } from '../screens/today/UnloggedDaysScreen';
-import { SHEET_OPTIONS, Stack } from './navigators';
-import { backupRoutes, restoreRoutes } from './routes/backupRoutes';
-import { copingRoutes } from './routes/copingRoutes';
-import { importerRoutes } from './routes/importerRoutes';
-import { insightsRoutes } from './routes/insightsRoutes';
-import { notificationRoutes } from './routes/notificationRoutes';
-import { profileRoutes } from './routes/profileRoutes';
-import { trackingRoutes } from './routes/trackingRoutes';
+import { BackfillConfirmationScreen } from '../screens/tracking/BackfillConfirmationScreen';
+import { BackfillScreen } from '../screens/tracking/BackfillScreen';
+import { DayEntriesScreen } from '../screens/tracking/DayEntriesScreen';
+import { EntrySheetScreen } from '../screens/tracking/EntrySheetScreen';
+import type { RootRouteParams } from './routeTypes';
+import { SHEET_OPTIONS } from './sheetOptions';
 import { TabsNavigator } from './TabsNavigator';
+
+const Stack = createStackNavigator<RootRouteParams>();
+type RootStack = typeof Stack;
+
+// Types `useNavigation()` without a type argument.
+declare module '@react-navigation/native' {
+  interface RootNavigator extends RootStack {}
+}
 
 export function RootStackNavigator() {
   const hasProfile = useAppState(({ profile }) => profile !== null);
@@ -40,24 +65,38 @@ export function RootStackNavigator() {
               gestureEnabled: false,
             }}
           />
-          {trackingRoutes}
-          {insightsRoutes}
-          {profileRoutes}
-          {notificationRoutes}
-          {copingRoutes}
-          {backupRoutes}
-          {importerRoutes}
+          <Stack.Screen name="DayEntries" component={DayEntriesScreen} />
+          <Stack.Screen name="Backfill" component={BackfillScreen} />
+          <Stack.Screen name="Milestones" component={MilestonesScreen} />
+          <Stack.Screen name="CopingPlans" component={CopingPlansScreen} />
+          <Stack.Screen name="CopingPlanForm" component={CopingPlanFormScreen} />
+          <Stack.Screen name="Reasons" component={ReasonsScreen} />
+          <Stack.Screen name="ReasonForm" component={ReasonFormScreen} />
+          <Stack.Screen name="PlanForm" component={PlanFormScreen} />
+          <Stack.Screen name="BaselineForm" component={BaselineFormScreen} />
+          <Stack.Screen name="PackForm" component={PackFormScreen} />
+          <Stack.Screen name="Triggers" component={TriggersScreen} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="HistoryTransfer" component={HistoryTransferScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
             <Stack.Screen name="TriggerSheet" component={TriggerSheetScreen} />
             <Stack.Screen name="HourPicker" component={HourPickerScreen} />
             <Stack.Screen name="UnloggedDays" component={UnloggedDaysScreen} />
+            <Stack.Screen name="EntrySheet" component={EntrySheetScreen} />
+            <Stack.Screen name="BackfillConfirmation" component={BackfillConfirmationScreen} />
+            <Stack.Screen name="ReplanOffer" component={ReplanOfferScreen} />
+            <Stack.Screen name="TriggerForm" component={TriggerFormScreen} />
+            <Stack.Screen name="EraseData" component={EraseDataScreen} />
             <Stack.Screen name="DiscardChanges" component={DiscardChangesScreen} />
           </Stack.Group>
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingFlowScreen} />
       )}
-      {restoreRoutes}
+      <Stack.Screen name="Restore" component={RestoreScreen} />
     </Stack.Navigator>
   );
 }

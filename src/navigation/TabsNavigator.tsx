@@ -1,10 +1,13 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useReduceMotion } from '../hooks/useReduceMotion';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { TrackingScreen } from '../screens/tracking/TrackingScreen';
 import { AppTabBar } from './AppTabBar';
-import { Tab } from './navigators';
-import { insightsTab } from './routes/insightsRoutes';
-import { profileTab } from './routes/profileRoutes';
-import { trackingTab } from './routes/trackingRoutes';
+import type { TabRouteParams } from './routeTypes';
+
+const Tab = createBottomTabNavigator<TabRouteParams>();
 
 export function TabsNavigator() {
   const reduceMotion = useReduceMotion();
@@ -16,9 +19,9 @@ export function TabsNavigator() {
       screenOptions={{ headerShown: false, animation: reduceMotion ? 'none' : 'fade' }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
-      {trackingTab}
-      {insightsTab}
-      {profileTab}
+      <Tab.Screen name="Tracking" component={TrackingScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

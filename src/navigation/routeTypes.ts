@@ -1,31 +1,49 @@
 /** The routes and their parameters. Screens import this module, so it imports no screen. */
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { DayKey } from '../domain/model';
+import type { Backfill } from '../domain/backfill';
+import type { DayEntry } from '../domain/dayEntries';
+import type { DayKey, Reason } from '../domain/model';
 
 export type TabRouteParams = Record<'Today' | 'Tracking' | 'Insights' | 'Profile', undefined>;
 
-export interface RootRoutes {
+export type RootRouteParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+  DiscardChanges: undefined;
+
   Craving: undefined;
   TriggerSheet: { cigaretteId: string };
   HourPicker: undefined;
   UnloggedDays: { dayKeys: DayKey[] };
-  DiscardChanges: undefined;
+
   DayEntries: { dayKey: DayKey };
+  EntrySheet: { entry: DayEntry };
   Backfill: { dayKey: DayKey } | undefined;
-  PlanForm: undefined;
-  NotificationSettings: undefined;
+  BackfillConfirmation: { backfill: Backfill; loggedCount: number };
+
+  Milestones: undefined;
   CopingPlans: undefined;
   CopingPlanForm: { triggerId: string };
   Reasons: undefined;
-  Backup: undefined;
-  Report: undefined;
-  HistoryTransfer: undefined;
-}
+  ReasonForm: { reason: Reason } | undefined;
 
-export type RootRouteParams = { [Name in keyof RootRoutes]: RootRoutes[Name] };
+  /** Starts from `baselinePerDay`, or from today's quota. */
+  PlanForm: { baselinePerDay: number } | undefined;
+  BaselineForm: undefined;
+  ReplanOffer: { baselinePerDay: number };
+  PackForm: undefined;
+  Triggers: undefined;
+  TriggerForm: { triggerId: string } | undefined;
+  NotificationSettings: undefined;
+  About: undefined;
+  EraseData: undefined;
+
+  Backup: undefined;
+  Restore: undefined;
+  HistoryTransfer: undefined;
+  Report: undefined;
+};
 
 export type RootScreenProps<Name extends keyof RootRouteParams> = StackScreenProps<
   RootRouteParams,

@@ -12,7 +12,7 @@ import { selectDayCounts } from '../services/storage/countQueries';
 import { updateRows } from '../services/storage/statements';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
-import { updateNotificationSetting } from './notificationActions';
+import { requestNotificationPermission } from './notificationActions';
 import { showErrorToast } from './toastActions';
 
 export interface RestorePreview {
@@ -62,10 +62,10 @@ export async function previewRestore(
 /** A new phone has not granted the permission yet, so restored reminders would never arrive. */
 async function requestMissingPermission(store: AppStore): Promise<void> {
   const { notificationSettings, settings } = store.getState();
-  const enabledSetting = notificationSettings.find(({ enabled }) => enabled);
+  const hasEnabledFamily = notificationSettings.some(({ enabled }) => enabled);
   const { isGranted } = await store.services.scheduler.getPermission();
-  if (enabledSetting && !settings.areNotificationsOff && !isGranted) {
-    await updateNotificationSetting(store, enabledSetting, { enabled: true });
+  if (hasEnabledFamily && !settings.areNotificationsOff && !isGranted) {
+    await requestNotificationPermission(store);
   }
 }
 

@@ -16,7 +16,7 @@ import { selectFormatterOptions, selectLanguage } from './selectors';
 import { showErrorToast, showToast } from './toastActions';
 
 /** Shows the system prompt if the user has not answered it yet. Resolves to true when granted. */
-async function requestNotificationPermission(store: AppStore): Promise<boolean> {
+export async function requestNotificationPermission(store: AppStore): Promise<boolean> {
   const { scheduler } = store.services;
   const { t } = createI18n(selectLanguage(store.getState()));
   await scheduler.registerChannels(translateChannelNames(t));

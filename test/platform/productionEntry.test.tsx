@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Database } from 'node-sqlite3-wasm';
 import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { AccessibilityInfo, AppRegistry } from 'react-native';
 import type * as NotificationModules from '../support/nativeNotificationModules';
 import { nativeNotifications } from '../support/nativeNotificationModules';
 import { advanceTime, enterText, pressButton } from '../support/renderApp';
@@ -14,6 +14,7 @@ jest.mock('expo-notifications', () =>
     .requireActual<typeof NotificationModules>('../support/nativeNotificationModules')
     .loadExpoNotifications(),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
   getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true, firstWeekday: 2 }],
@@ -34,6 +35,7 @@ test('the production entry onboards and logs a cigarette in calando.db', async (
   const connection = mockSqliteModule();
   nativeNotifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   nativeNotifications.getAllScheduledNotificationsAsync.mockResolvedValue([]);
+  jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockResolvedValue(3000);
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../index');
 

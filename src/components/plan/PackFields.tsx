@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import { PACK_SIZE_RANGE } from '../../domain/limits';
 import { CURRENCIES } from '../../domain/model';
@@ -8,14 +8,12 @@ import { computeCostCents } from '../../domain/savings';
 import { useAppState } from '../../hooks/useAppStore';
 import { createFormatters } from '../../i18n/createFormatters';
 import { selectFormatterOptions } from '../../store/selectors';
-import { AppText } from '../common/AppText';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { LabeledSegments } from '../common/LabeledSegments';
 import { StatusPill } from '../common/StatusPill';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { withFieldGroup } from '../common/useAppForm';
 
 const { currency, packPrice, packSize } = getOnboardingDefaults(null);
-const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 /** The `fields` prop of `PackFields` for a form whose fields have the same names. */
 export const PACK_FIELD_NAMES = {
@@ -48,21 +46,17 @@ export const PackFields = withFieldGroup({
         {(values) => (
           <>
             <SurfaceCard style={styles.card}>
-              <View style={styles.currency}>
-                <AppText preset="bodyStrong" aria-hidden>
-                  {t('common.fields.currency')}
-                </AppText>
-                <group.AppField name="currency">
-                  {(field) => (
-                    <SegmentedControl
-                      accessibilityLabel={t('common.fields.currency')}
-                      options={CURRENCY_OPTIONS}
-                      value={field.state.value}
-                      onChange={field.handleChange}
-                    />
-                  )}
-                </group.AppField>
-              </View>
+              <group.AppField name="currency">
+                {(field) => (
+                  <LabeledSegments
+                    label={t('common.fields.currency')}
+                    values={CURRENCIES}
+                    getValueLabel={String}
+                    value={field.state.value}
+                    onChange={field.handleChange}
+                  />
+                )}
+              </group.AppField>
               <group.AppField name="packPrice">
                 {(field) => (
                   <field.TextEntry
@@ -89,5 +83,4 @@ export const PackFields = withFieldGroup({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING_SCALE.xl },
-  currency: { gap: SPACING_SCALE.sm },
 });

@@ -7,8 +7,8 @@ import {
 } from '../../domain/savingsForms';
 import { useAppState } from '../../hooks/useAppStore';
 import { AppText } from '../common/AppText';
+import { LabeledSegments } from '../common/LabeledSegments';
 import { SurfaceCard } from '../common/SurfaceCard';
-import { LabeledSegments } from './LabeledSegments';
 
 interface EditScopeCardProps {
   /** Undefined while the form is invalid. */

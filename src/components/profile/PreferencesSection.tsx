@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_PREFERENCES, THEME_PREFERENCES } from '../../domain/model';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { usePermissionStatus } from '../../hooks/usePermissionStatus';
 import { savePreference } from '../../store/preferenceActions';
 import { selectTheme } from '../../store/selectors';
+import { LabeledSegments } from '../common/LabeledSegments';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionTitle } from '../common/SectionTitle';
 import { SurfaceCard } from '../common/SurfaceCard';
-import { LabeledSegments } from './LabeledSegments';
 
 export function PreferencesSection() {
   const { t } = useTranslation();
@@ -16,8 +17,11 @@ export function PreferencesSection() {
   const store = useAppStore();
   const selectedLanguage = useAppState(({ profile }) => profile?.language ?? 'system');
   const selectedTheme = useAppState(selectTheme);
+  const isPermitted = usePermissionStatus() === 'granted';
   const enabledCount = useAppState(({ settings, notificationSettings }) =>
-    settings.areNotificationsOff ? 0 : notificationSettings.filter(({ enabled }) => enabled).length,
+    settings.areNotificationsOff || !isPermitted
+      ? 0
+      : notificationSettings.filter(({ enabled }) => enabled).length,
   );
   return (
     <>

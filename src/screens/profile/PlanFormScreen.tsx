@@ -19,7 +19,7 @@ import type { RootScreenProps } from '../../navigation/routeTypes';
 import { savePlan } from '../../store/planActions';
 import { showToast } from '../../store/toastActions';
 
-export function PlanFormScreen({ navigation, route }: RootScreenProps<'PlanForm' | 'ReplanForm'>) {
+export function PlanFormScreen({ navigation, route }: RootScreenProps<'PlanForm'>) {
   const { t } = useTranslation();
   const store = useAppStore();
   const { history, todayKey } = useQuotaHistory();

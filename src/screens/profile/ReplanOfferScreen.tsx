@@ -17,7 +17,7 @@ export function ReplanOfferScreen({ navigation, route }: RootScreenProps<'Replan
         <>
           <ActionButton
             label={t('profile.baseline.offerAccept')}
-            onPress={() => navigation.replace('ReplanForm', route.params)}
+            onPress={() => navigation.replace('PlanForm', route.params)}
           />
           <ActionButton
             label={t('profile.baseline.offerDecline')}

@@ -80,7 +80,10 @@ export function createRepository(openDatabase: () => Promise<SqlDatabase>): Repo
       enqueueOperation('writeFailed', (database) => runInTransaction(database, callback)),
     purgeDeletedRows: () =>
       enqueueOperation('writeFailed', (database) =>
-        database.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'),
+        // VACUUM needs free disk space. The checkpoint does not, so it runs either way.
+        database
+          .executeScript('VACUUM')
+          .finally(() => database.executeScript('PRAGMA wal_checkpoint(TRUNCATE)')),
       ),
   };
 }

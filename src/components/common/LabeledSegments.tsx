@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
-import { AppText } from '../common/AppText';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { AppText } from './AppText';
+import { SegmentedControl } from './SegmentedControl';
 
 interface LabeledSegmentsProps<Value> {
   label: string;
