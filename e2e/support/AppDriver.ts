@@ -4,7 +4,7 @@ import type { Language } from '../../src/domain/model';
 import { createI18n } from '../../src/i18n/createI18n';
 
 /** Tuesday 26 January 2027, 16:40 in Paris. */
-export const DEFAULT_NOW = '2027-01-26T16:40+01:00';
+const DEFAULT_NOW = '2027-01-26T16:40+01:00';
 
 type Role = Parameters<Page['getByRole']>[0];
 

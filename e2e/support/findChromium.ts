@@ -3,11 +3,11 @@ import path from 'node:path';
 
 /** The value of `CHROMIUM_PATH`, or the `chromium` on `PATH`. */
 export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' }: NodeJS.Dict<string> = process.env;
   const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .map((directory: string) => path.join(directory, 'chromium'))
+    CHROMIUM_PATH ??
+    PATH.split(path.delimiter)
+      .map((directory) => path.join(directory, 'chromium'))
       .find(existsSync);
   if (!executablePath) {
     throw new Error('chromium is not on PATH: install it, or set CHROMIUM_PATH');

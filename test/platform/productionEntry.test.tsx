@@ -23,7 +23,7 @@ jest.mock('expo-localization', () => ({
 function mockSqliteModule(): Database {
   const connection = new Database();
   (openDatabaseAsync as jest.Mock).mockResolvedValue({
-    execAsync: (sql: string) => Promise.resolve(connection.exec(sql)),
+    execAsync: (sql: string) => Promise.resolve(sql).then(connection.exec.bind(connection)),
     runAsync: (sql: string, values: string[]) => Promise.resolve(connection.run(sql, values)),
     getAllAsync: (sql: string, values: string[]) => Promise.resolve(connection.all(sql, values)),
   });
