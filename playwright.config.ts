@@ -6,7 +6,7 @@ const port = Number(process.env.PREVIEW_PORT ?? 8090);
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -31,6 +31,4 @@ async function startPreview(): Promise<void> {
   ));
 }
 
-// A phone draws no focus outline around a text field.
-document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
 void startPreview();

@@ -11,7 +11,7 @@ const FORMAT_VERSION = 1;
 const FILE_SIGNATURE = `{"format":"${FORMAT_NAME}"`;
 const SIGNATURE_SEARCH_LENGTH = 100;
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.unknown() });
+export const backupHeaderSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.unknown() });
 
 /** Each `refusal` has a user message under `backup.refusals` in the translations. */
 export type BackupRefusal =
@@ -51,7 +51,7 @@ function classifyInvalidJson(text: string): BackupRefusal {
 }
 
 function validateBackup(json: unknown): { backup: Backup } | BackupRefusal {
-  const header = headerSchema.safeParse(json);
+  const header = backupHeaderSchema.safeParse(json);
   if (!header.success) {
     return { refusal: 'foreign' };
   }

@@ -1,5 +1,6 @@
 /** Turns the text of a history file, in any accepted format, into dated records. */
 import { z } from 'zod/v3';
+import { backupHeaderSchema } from '../backup/backupFile';
 import { MAX_VALUE_LENGTH } from './cellText';
 import { assertValidCounts } from './countChecks';
 import { parseCsvTable } from './csvTable';
@@ -25,7 +26,6 @@ export interface ParsedHistory {
 
 /** JSON after a comment or a code fence matches too, so that its refusal names the right format. */
 const JSON_START_PATTERN = /^\s*((\/\/|```).*[\r\n]\s*)?(\{|\[\s*[{"\d\]])/;
-const backupHeaderSchema = z.object({ format: z.literal('calando-backup') });
 
 function parseJson(text: string): unknown {
   try {
