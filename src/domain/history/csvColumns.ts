@@ -23,7 +23,11 @@ const HEADER_PATTERNS = {
 const TRIGGER_PATTERN = /^(triggers?|declencheurs?|reasons?|raisons?|causes?|motifs?)( \d+)?$/;
 
 /** A note such as `(dd/mm/yyyy)` is dropped, unless it changes what the values mean. */
-const HEADER_NOTE_PATTERN = /[([](?!.*(utc|gmt|pack|paquet|week|semaine|cumul)).*/i;
+const HEADER_NOTE_PATTERN = /[([](?!.*(utc|gmt|week|semaine)).*/i;
+
+/** The only notes that a count header may have. Any other could mean packs, a quota or a sum. */
+const COUNT_NOTE_WORD_PATTERN =
+  /^(\d*|count|number|nombre|nb|n|qty|total|units?|unites?|approx|environ|per|par|a|day|daily|jour|smoked|fumees?|cig[a-z]*)$/;
 
 type ColumnRole = keyof typeof HEADER_PATTERNS;
 
@@ -35,8 +39,18 @@ function listMatchingIndexes(headers: string[], pattern: RegExp): number[] {
   return headers.flatMap((header, index) => (pattern.test(foldHeader(header)) ? [index] : []));
 }
 
+function hasUnknownCountNote(header: string): boolean {
+  const [note = ''] = HEADER_NOTE_PATTERN.exec(header.slice(0, MAX_VALUE_LENGTH)) ?? [];
+  return foldWords(note)
+    .split(' ')
+    .some((word) => !COUNT_NOTE_WORD_PATTERN.test(word));
+}
+
 function listRoleIndexes(headers: string[], role: ColumnRole): number[] {
-  const matches = HEADER_PATTERNS[role].map((pattern) => listMatchingIndexes(headers, pattern));
+  const candidates = headers.map((header) =>
+    role === 'count' && hasUnknownCountNote(header) ? '' : header,
+  );
+  const matches = HEADER_PATTERNS[role].map((pattern) => listMatchingIndexes(candidates, pattern));
   return matches.find((indexes) => indexes.length > 0) ?? [];
 }
 
@@ -54,6 +68,13 @@ export function findColumnIndex(headers: string[], role: ColumnRole): number | u
 
 export function listTriggerIndexes(headers: string[]): number[] {
   return listMatchingIndexes(headers, TRIGGER_PATTERN);
+}
+
+export function listUnusedHeaders(
+  headers: string[],
+  usedIndexes: (number | undefined)[],
+): string[] {
+  return headers.filter((header, index) => header !== '' && !usedIndexes.includes(index));
 }
 
 /** Zero when `cells` cannot be the header row; otherwise higher with each essential column. */

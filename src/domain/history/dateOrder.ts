@@ -3,9 +3,12 @@ import type { DayKey } from '../model';
 import type { DateOrder, ParsedDate } from './dateText';
 import { HistoryFileError } from './HistoryFileError';
 import type { SourceRow } from './historyRows';
+import type { ParsedTime } from './timeText';
 
 export interface DatedRow extends SourceRow {
   date: ParsedDate;
+  /** From the time cell when it is filled, else from the date cell. */
+  time: ParsedTime | null;
 }
 
 /** A date of the file and its two readings, to illustrate the question to the user. */

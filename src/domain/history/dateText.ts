@@ -37,7 +37,9 @@ const MONTH_NAMES = [
   ['november', 'novembre'],
   ['december', 'decembre'],
 ];
-const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun|lun|mar|mer|jeu|ven|sam|dim)/;
+const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun|lun|mardi|mer|jeu|ven|sam|dim)/;
+/** `mar` is mardi, not March, before a day and a month or after the date. */
+const SHORT_TUESDAY_PATTERN = /^mar[., ]+(?=\d+[/.-]\d|\d+(er)?\W+[a-z]{3})|\bmar\W*$/;
 const FILLER_WORDS = new Set(['st', 'nd', 'rd', 'th', 'er', 'the', 'of', 'le', 'at', 'a']);
 
 const EPOCH_PATTERN = /^(\d{10})(?:\d{3})?(?:\.\d+)?$/;
@@ -64,12 +66,9 @@ function findMonth(token: string): string | null {
 }
 
 function listDateTokens(text: string): string[] {
-  const words = text.replace(COMPACT_PATTERN, '$1-$2-$3').match(/\d+|[a-z]+/g) ?? [];
-  const tokens = words.filter((word) => !FILLER_WORDS.has(word));
-  // `mar` is mardi only in a date that has its three parts besides it.
-  const weekdayIndex =
-    tokens.length > 3 ? tokens.findIndex((token) => WEEKDAY_PATTERN.test(token)) : -1;
-  return tokens.filter((_, tokenIndex) => tokenIndex !== weekdayIndex);
+  const dateText = text.replace(SHORT_TUESDAY_PATTERN, '').replace(COMPACT_PATTERN, '$1-$2-$3');
+  const words = dateText.match(/\d+|[a-z]+/g) ?? [];
+  return words.filter((word) => !FILLER_WORDS.has(word) && !WEEKDAY_PATTERN.test(word));
 }
 
 function parseDay(text: string): Omit<ParsedDate, 'time'> {

@@ -1,11 +1,11 @@
-/** Places a row of a history file in time. */
+/** Resolves the day and the instant of each row of a history file. */
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getDayKey, getTimestamp, getUtcMidnight } from '../calendar';
 import type { DayKey } from '../model';
 import type { DatedRow } from './dateOrder';
 import { createDateParser, type DateOrder } from './dateText';
 import type { HistoryRecord, SourceFile, SourceRow } from './historyRows';
-import { parseTimeCell, type ParsedTime } from './timeText';
+import { createTimeCellParser, type ParsedTime } from './timeText';
 
 export interface DateOptions {
   timeZone: string;
@@ -31,13 +31,15 @@ export function parseRowDates({ format, rows }: SourceFile): DatedRow[] {
   const hasPlainDates =
     (format === 'spreadsheet' || format === 'loop') &&
     datedRows.every(({ date }) => !date.time?.timeOfDayMs);
-  return hasPlainDates
-    ? datedRows.map((row) => ({ ...row, date: { ...row.date, time: null } }))
-    : datedRows;
+  const parseTimeCell = createTimeCellParser(rows.map(({ timeText = '' }) => timeText));
+  return datedRows.map((row) => {
+    const dateCellTime = hasPlainDates ? null : row.date.time;
+    return { time: row.timeText ? parseTimeCell(row.timeText) : dateCellTime, ...row };
+  });
 }
 
 export function resolveRow(
-  { rowNumber, dateText, timeText, date, content }: DatedRow,
+  { rowNumber, dateText, timeText, date, time, content }: DatedRow,
   { format, countHeader }: SourceFile,
   { timeZone, dateOrder }: DateOptions,
 ): HistoryRecord | SkippedRow {
@@ -48,7 +50,6 @@ export function resolveRow(
   if (!dayKey) {
     return { kind: 'unreadable', value: dateText };
   }
-  const time = timeText ? parseTimeCell(timeText) : date.time;
   if (time) {
     const timestamp = computeTimestamp(dayKey, time, timeZone);
     return content.kind === 'cigarettes' && content.count === 0

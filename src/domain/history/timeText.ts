@@ -5,7 +5,7 @@ import {
   millisecondsInSecond,
   secondsInDay,
 } from 'date-fns/constants';
-import { foldText } from './cellText';
+import { foldText, memoizeByText } from './cellText';
 
 export interface ParsedTime {
   /** Whole seconds since 00:00, in milliseconds. */
@@ -18,7 +18,8 @@ const CLOCK_PATTERN =
   /^(\d{1,2})(?: ?[:h.] ?([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?| ?min)?| ?h)?(?: ?([ap])\.? ?m\.?)? ?(.*)$/;
 const OFFSET_PATTERN = /^(?:z|utc|gmt)?(?:([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/;
 const INTERVAL_PATTERN = /^\d{1,2}([:h.]\d*)? ?-/;
-const DAY_FRACTION_PATTERN = /^0[.,]\d+$/;
+const DAY_FRACTION_PATTERN = /^0[.,]\d+ *$/;
+const DECIMAL_HOUR_PATTERN = /^0?[1-9]\d?[.,]\d/;
 
 /** Spreadsheets store a time as a fraction of a day. */
 export function convertDayFraction(dayFraction: number): ParsedTime {
@@ -38,11 +39,7 @@ function parseUtcOffsetMs(text: string): number | null {
 
 /** Null when `text` is not a time. */
 export function parseTimeText(text: string): ParsedTime | null {
-  const foldedText = foldText(text);
-  if (DAY_FRACTION_PATTERN.test(foldedText)) {
-    return convertDayFraction(Number(foldedText.replace(',', '.')));
-  }
-  const match = CLOCK_PATTERN.exec(foldedText);
+  const match = CLOCK_PATTERN.exec(foldText(text));
   if (!match) {
     return null;
   }
@@ -60,7 +57,16 @@ export function parseTimeText(text: string): ParsedTime | null {
   return { timeOfDayMs, utcOffsetMs };
 }
 
-/** In a column of its own, `9:30-10:00` is an interval and not a time with a UTC offset. */
-export function parseTimeCell(text: string): ParsedTime | null {
-  return INTERVAL_PATTERN.test(text) ? null : parseTimeText(text);
+/**
+ * Returns the parser of a time column. `0.25` is a fraction of a day, unless another of `cells` is
+ * written like `23.40`. `9:30-10:00` is an interval, not a time with a UTC offset.
+ */
+export function createTimeCellParser(cells: string[]): (text: string) => ParsedTime | null {
+  const hasDecimalHours = cells.some((cell) => DECIMAL_HOUR_PATTERN.test(cell));
+  return memoizeByText((text) => {
+    if (!hasDecimalHours && DAY_FRACTION_PATTERN.test(text)) {
+      return convertDayFraction(Number(text.replace(',', '.')));
+    }
+    return INTERVAL_PATTERN.test(text) ? null : parseTimeText(text);
+  });
 }

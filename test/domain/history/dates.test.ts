@@ -16,6 +16,10 @@ describe('date spellings', () => {
     '04-Mar-25',
     'mardi 4 mars 2025',
     'mar. 04/03/2025',
+    'mar. 4 mars 2025',
+    '04/03/2025 (mar.)',
+    'March 4, 2025 (Tuesday)',
+    'Mar-04-2025',
     '2025-03-04 (Tue)',
     '45720',
     '2025-03-04 00:00:00',
@@ -35,6 +39,14 @@ describe('date spellings', () => {
 
   test.each(['2025-02-30', '4 March', '04/03', '4 jui 2025', '1970-01-01', '04/03/0025', '12'])(
     'does not guess a day for %s',
+    (value) => {
+      const { unreadableRows } = parseText(`Date;Cigarettes\n2025-01-01;1\n${value};7`);
+      expect(unreadableRows).toEqual([{ rowNumber: 3, value }]);
+    },
+  );
+
+  test.each(['mar. 04/03', '4 mars 10.15', 'Mar 4 10.15'])(
+    'does not read the last number of %s as a year',
     (value) => {
       const { unreadableRows } = parseText(`Date;Cigarettes\n2025-01-01;1\n${value};7`);
       expect(unreadableRows).toEqual([{ rowNumber: 3, value }]);
@@ -75,6 +87,14 @@ describe('time spellings', () => {
   ])('reads %s on the 24-hour clock', (time, instant) => {
     const { records } = parseText(`Date;Time\n2025-03-04;${time}`);
     expect(records[0]?.timestamp).toBe(Date.parse(instant));
+  });
+
+  test.each([
+    ['23.40', '2025-03-04T00:25+01:00'],
+    ['0.895833', '2025-03-04T06:00+01:00'],
+  ])('in a column that has %s, reads 0.25 as %s', (otherTime, instant) => {
+    const { records } = parseText(`Date;Time\n2025-03-03;${otherTime}\n2025-03-04;0.25`);
+    expect(records[1]?.timestamp).toBe(Date.parse(instant));
   });
 
   test.each(['25:00', '9:75', '13:00 pm', 'morning', '9:30-10:00', '9:30 EST'])(

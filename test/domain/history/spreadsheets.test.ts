@@ -13,6 +13,8 @@ describe('a sheet with one row per day', () => {
     ['spaces before quotes', '"date", "cigarettes"\n"2025-05-12", "9"\n"2025-05-13", "4"'],
     ['a weekday column', 'Day,Cigarettes,Date\nMonday,9,2025-05-12\nTuesday,4,2025-05-13'],
     ['a cumulative column', 'Date,Total,Cigarettes\n2025-05-12,9,9\n2025-05-13,13,4'],
+    ['a goal column', 'Date,Cigarettes (goal),Smoked\n2025-05-12,15,9\n2025-05-13,14,4'],
+    ['an avoided column', 'Date;Cigarettes (évitées);Fumées\n2025-05-12;11;9\n2025-05-13;16;4'],
     ['a total row', 'date,cigarettes\n2025-05-12,9\n2025-05-13,4\nTotal,13'],
     ['zero decimals and units', 'date;cigarettes\n2025-05-12;9,00\n2025-05-13;4 cigs'],
     ['a Value column', 'Date,Value\n2025-05-12,9\n2025-05-13,4'],
@@ -62,6 +64,11 @@ describe('a sheet with one row per cigarette', () => {
     expect(unreadableRows).toEqual([{ rowNumber: 3, value: '2025-05-13' }]);
   });
 
+  test('a type column does not hide the unused columns', () => {
+    const text = 'Date,Time,Type,Sticks\n2025-05-12,8:00,Cigarette,3';
+    expect(parseText(text).unusedHeaders).toEqual(['Sticks']);
+  });
+
   test('one cell can list several triggers', () => {
     const { cigarettes } = planText('Date;Heure;Raison\n2025-05-12;8h;cafe, ENNUI').added;
     expect(cigarettes[0]?.triggerIds).toEqual(['coffee', 'boredom']);
@@ -93,6 +100,11 @@ describe('refusals', () => {
     [
       'rows that may be resisted cravings',
       'Date,Time,Resisted\n2025-05-12,8:00,yes',
+      { code: 'outcomeColumn', value: 'Resisted' },
+    ],
+    [
+      'an outcome column beside a type column',
+      'Date,Time,Type,Resisted\n2025-05-12,8:00,Cigarette,yes',
       { code: 'outcomeColumn', value: 'Resisted' },
     ],
     [

@@ -1,9 +1,12 @@
 /** Calando's own CSV export, in either language. */
 import { CSV_ENTRY_TYPES, CSV_VOCABULARY, unescapeFormula, type CsvEntryType } from '../calandoCsv';
 import { foldWords, memoizeByText, parseCount } from '../cellText';
-import { findColumnIndex, listTriggerIndexes } from '../csvColumns';
+import { findColumnIndex, listTriggerIndexes, listUnusedHeaders } from '../csvColumns';
 import { getCell, type CsvRow, type CsvTable } from '../csvTable';
 import { createCigaretteContent, type SourceFile, type SourceRow } from '../historyRows';
+
+/** An export has neither column, and either one changes what a `Cigarette` row means. */
+const FOREIGN_ROLES = ['count', 'outcome'] as const;
 
 function findEntryType(text: string): CsvEntryType | undefined {
   return CSV_ENTRY_TYPES.find((type) =>
@@ -16,7 +19,7 @@ export function parseCalandoCsv({ headers, rows }: CsvTable): SourceFile | null 
   const typeIndex = findColumnIndex(headers, 'type');
   const findMemoizedType = memoizeByText(findEntryType);
   const hasEntryType = rows.some((row) => findMemoizedType(getCell(row, typeIndex)));
-  if (!hasEntryType || findColumnIndex(headers, 'count') !== undefined) {
+  if (!hasEntryType || FOREIGN_ROLES.some((role) => findColumnIndex(headers, role) !== undefined)) {
     return null;
   }
   const dateIndex = findColumnIndex(headers, 'date');
@@ -45,8 +48,10 @@ export function parseCalandoCsv({ headers, rows }: CsvTable): SourceFile | null 
     }
   }
 
+  const usedIndexes = [typeIndex, dateIndex, timeIndex, offsetIndex, durationIndex];
   return {
     format: 'calando',
+    unusedHeaders: listUnusedHeaders(headers, [...usedIndexes, ...triggerIndexes]),
     rows: rows.map((row) => {
       const time = timeIndex === undefined ? undefined : getCell(row, timeIndex);
       return {

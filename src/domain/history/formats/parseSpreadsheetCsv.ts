@@ -1,6 +1,6 @@
 /** A spreadsheet that the user keeps: one row per day with a count, or one row per cigarette. */
 import { parseCount } from '../cellText';
-import { findColumnIndex, listTriggerIndexes } from '../csvColumns';
+import { findColumnIndex, listTriggerIndexes, listUnusedHeaders } from '../csvColumns';
 import { getCell, type CsvRow, type CsvTable } from '../csvTable';
 import { HistoryFileError } from '../HistoryFileError';
 import { createCigaretteContent, type SourceFile, type SourceRow } from '../historyRows';
@@ -57,11 +57,15 @@ export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
     const dateText = getCell(row, dateIndex) || inheritedDate;
     sourceRows.push({ rowNumber: row.rowNumber, dateText, timeText, content: readContent(row) });
   }
-  const usedIndexes = [dateIndex, timeIndex, countIndex, ...triggerIndexes];
   return {
     format: 'spreadsheet',
     rows: sourceRows,
     countHeader: countIndex === undefined ? undefined : headers[countIndex],
-    unusedHeaders: headers.filter((header, index) => header && !usedIndexes.includes(index)),
+    unusedHeaders: listUnusedHeaders(headers, [
+      dateIndex,
+      timeIndex,
+      countIndex,
+      ...triggerIndexes,
+    ]),
   };
 }
