@@ -228,6 +228,27 @@ describe('under concurrency and failure', () => {
     expect(scheduler.pending).toHaveLength(30);
   });
 
+  test('a date that passes while the app is suspended does not disable its family', async () => {
+    const { store, scheduler } = await createTestStore(withEnabledFamilies(['feedback']));
+    const scheduleOnAndroid = scheduler.schedule.bind(scheduler);
+    // iOS rejects a past date.
+    jest
+      .spyOn(scheduler, 'schedule')
+      .mockImplementation((family, trigger, content) =>
+        trigger.deliverAt > Date.now()
+          ? scheduleOnAndroid(family, trigger, content)
+          : Promise.reject(new Error('time interval must be greater than 0')),
+      );
+    jest.spyOn(scheduler, 'listPending').mockImplementationOnce(() => {
+      jest.setSystemTime(Date.parse('2026-03-10T16:00+01:00'));
+      return Promise.resolve([]);
+    });
+
+    await rescheduleNotifications(store, 'all');
+
+    expect(listDeliveryTimes(scheduler)[0]).toBe('2026-03-11T14:00');
+  });
+
   test('a failed write of the ids is logged and leaves no duplicate', async () => {
     const { scheduler, device, database } = await createSyncedStore(
       withEnabledFamilies(['feedback']),

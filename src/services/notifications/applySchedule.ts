@@ -43,7 +43,10 @@ export async function applySchedule(
       const id = await scheduler.schedule(family, { deliverAt }, { title, body });
       result.scheduled.push({ ...request, id });
     } catch (error) {
-      result.errors.set(family, error);
+      // iOS rejects a date that has passed while the app was suspended, which is no failure.
+      if (deliverAt > Date.now()) {
+        result.errors.set(family, error);
+      }
     }
   }
   return result;
