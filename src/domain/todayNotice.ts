@@ -2,6 +2,7 @@
 import { addDays } from './calendar';
 import { isOverQuota, type DaySummary } from './daySummary';
 import type { AppSettings, DayKey } from './model';
+import { canStartPause } from './planPause';
 import { getActivePlan, getFirstPlan, hasPlanEnded, type QuotaHistory } from './quota';
 
 /** How many past days Today looks at. */
@@ -39,7 +40,7 @@ function shouldOfferSlowerPace(days: DaySummary[], context: NoticeContext): bool
   return (
     overQuotaDays.length === OVER_QUOTA_DAY_COUNT &&
     plan.startDate <= startDay &&
-    plan.targetPerDay < plan.baselinePerDay &&
+    canStartPause(context, todayKey) &&
     (settings.paceOfferDismissedDay ?? '') <= plan.startDate &&
     pauses.every((pause) => addDays(pause.startDay, pause.dayCount) <= startDay)
   );
@@ -48,11 +49,10 @@ function shouldOfferSlowerPace(days: DaySummary[], context: NoticeContext): bool
 /** `days` are the recent days before today. */
 export function selectTodayNotice(days: DaySummary[], context: NoticeContext): TodayNotice | null {
   const plan = getActivePlan(context.plans, context.todayKey);
-  const hasEnded = hasPlanEnded(plan, context.pauses, context.todayKey);
-  if (hasEnded && !plan.isTargetKept) {
+  if (hasPlanEnded(plan, context.pauses, context.todayKey) && !plan.isTargetKept) {
     return { kind: 'planEnded' };
   }
-  if (!hasEnded && shouldOfferSlowerPace(days, context)) {
+  if (shouldOfferSlowerPace(days, context)) {
     return { kind: 'slowerPace' };
   }
   const dayKeys = listUnloggedDays(days, context);

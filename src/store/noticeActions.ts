@@ -2,9 +2,10 @@
 import type { DayKey } from '../domain/model';
 import { getActivePlan } from '../domain/quota';
 import { selectDayCounts } from '../services/storage/countQueries';
-import { insertRows, updateRows } from '../services/storage/statements';
+import { updateRows } from '../services/storage/statements';
 import { commitEntryChange, commitTransaction, type CommittedChange } from './commit';
 import type { AppStore } from './createAppStore';
+import { insertPause } from './planActions';
 
 const OFFERED_PAUSE_DAY_COUNT = 3;
 
@@ -26,8 +27,7 @@ export function dismissPaceOffer(store: AppStore): Promise<void> {
 export function acceptPauseOffer(store: AppStore): Promise<void> {
   const { todayKey } = store.getState();
   return commitTransaction(store, async (database) => {
-    const pause = { startDay: todayKey, dayCount: OFFERED_PAUSE_DAY_COUNT };
-    await insertRows(database, 'planPauses', [pause]);
+    await insertPause(database, { startDay: todayKey, dayCount: OFFERED_PAUSE_DAY_COUNT });
     await updateRows(database, 'settings', { paceOfferDismissedDay: todayKey });
   });
 }

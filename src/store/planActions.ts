@@ -63,14 +63,17 @@ export function savePlan(store: AppStore, values: PlanFormValues): Promise<boole
   });
 }
 
+/** Call inside a transaction. */
+export async function insertPause(database: SqlDatabase, pause: PlanPause): Promise<void> {
+  if (!canStartPause(await selectStoredState(database), pause.startDay)) {
+    throw new RuleError('invalidInput', `No pause can have the startDay ${pause.startDay}`);
+  }
+  await insertRows(database, 'planPauses', [pause]);
+}
+
 export function startPause(store: AppStore, dayCount: PauseDayCount): Promise<void> {
-  const { todayKey } = store.getState();
-  return commitTransaction(store, async (database) => {
-    if (!canStartPause(await selectStoredState(database), todayKey)) {
-      throw new RuleError('invalidInput', `No pause can start on todayKey ${todayKey}`);
-    }
-    await insertRows(database, 'planPauses', [{ startDay: todayKey, dayCount }]);
-  });
+  const startDay = store.getState().todayKey;
+  return commitTransaction(store, (database) => insertPause(database, { startDay, dayCount }));
 }
 
 export function endPause(store: AppStore): Promise<void> {

@@ -74,6 +74,14 @@ describe('a slower pace', () => {
     });
   });
 
+  test('is not offered when the clock is set before the latest plan', () => {
+    const plans = [
+      buildPlan('2026-03-01', { supersededAt: '2026-03-06' }),
+      buildPlan('2026-03-06'),
+    ];
+    expect(getNotice([10, 25, 25, 25], { plans })).toBeNull();
+  });
+
   test('is not offered during a pause', () => {
     const pauses = [{ startDay: '2026-03-04', dayCount: 7 }];
     expect(getNotice([10, 25, 25, 25], { pauses })).toBeNull();

@@ -1,5 +1,6 @@
 import { getActiveQuota } from '../../src/domain/quota';
 import { syncWithDevice } from '../../src/store/lifecycleActions';
+import { acceptPauseOffer } from '../../src/store/noticeActions';
 import { endPause, savePlan, startPause } from '../../src/store/planActions';
 import { createTestStore } from '../support/createTestStore';
 
@@ -148,4 +149,13 @@ describe('pauses', () => {
 
     await expect(endPause(store)).rejects.toMatchObject({ code: 'clockSetBack' });
   });
+});
+
+test('accepting the pause offer during a pause stores no overlapping one', async () => {
+  const { store } = await createTestStore({
+    profile: { startDate: '2026-03-01' },
+    seed: (database) => database.executeScript("INSERT INTO planPauses VALUES ('2026-03-09', 7)"),
+  });
+
+  await expect(acceptPauseOffer(store)).rejects.toMatchObject({ code: 'invalidInput' });
 });
