@@ -5,10 +5,12 @@ import type { DayKey, EntrySet } from './model';
 export interface EntryChange {
   removed?: Partial<EntrySet>;
   added?: Partial<EntrySet>;
+  /** An Undo restores rows that existed, even on a day that a zone change took over the limit. */
+  isUndo?: boolean;
 }
 
 export function invertEntryChange({ removed, added }: EntryChange): EntryChange {
-  return { removed: added, added: removed };
+  return { removed: added, added: removed, isUndo: true };
 }
 
 /** The days that have more cigarettes after `change` than before. */

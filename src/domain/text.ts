@@ -1,10 +1,13 @@
 /** Rules for the free text that the user types. */
 
-/** NFC, trimmed, with each run of whitespace or control characters replaced by one space. */
+/**
+ * NFC, trimmed, with each run of whitespace, control characters or unpaired surrogates replaced by
+ * one space. UTF-8 cannot encode such a surrogate, so its text would be read back longer.
+ */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 }
 

@@ -74,5 +74,7 @@ export async function restoreBackup(store: AppStore, backup: Backup): Promise<vo
   const { device } = store.services;
   const timeZone = device.getTimeZone();
   await commitTransaction(store, (database) => replaceWithBackup(database, backup, timeZone));
+  // The Undo of a visible toast holds replaced entries and would insert them again.
+  store.setState({ toast: null });
   await requestMissingPermission(store).catch(device.logError);
 }

@@ -1,10 +1,13 @@
 import { previewRestore, restoreBackup, shareBackup } from '../../src/store/backupActions';
 import { addReason } from '../../src/store/copingActions';
+import { importHistory } from '../../src/store/historyTransferActions';
 import { savePlan, startPause } from '../../src/store/planActions';
+import { showToast } from '../../src/store/toastActions';
 import { BACKUP_FIXTURE, parseValidBackup } from '../support/backupFixture';
 import { createTestStore } from '../support/createTestStore';
 import { buildCigarette, buildCigarettes } from '../support/entries';
 import { createPickedFile } from '../support/FakeFileService';
+import { parseText } from '../support/historyFiles';
 
 describe('shareBackup', () => {
   test('leaves the date of the last backup unset when sharing fails', async () => {
@@ -40,6 +43,17 @@ describe('shareBackup', () => {
   });
 });
 
+test('a backup is valid after an import of a label that ends in an unpaired surrogate', async () => {
+  const { store, files } = await createTestStore();
+  const entries = [{ timestamp: 1772353800000, trigger: `${'a'.repeat(23)}\ud83d` }];
+  await importHistory(store, parseText(JSON.stringify({ entries })));
+
+  await shareBackup(store);
+
+  const { triggers } = parseValidBackup(files.sharedTextFiles[0]!.content);
+  expect(triggers.at(-1)).toMatchObject({ customLabel: 'a'.repeat(23) });
+});
+
 test('a backup restores on a new install with the same state and entries', async () => {
   const source = await createTestStore({
     profile: { startDate: '2026-03-02' },
@@ -62,6 +76,13 @@ test('a backup restores on a new install with the same state and entries', async
 });
 
 describe('restoreBackup', () => {
+  test('removes the Undo of a change to the replaced data', async () => {
+    const { store } = await createTestStore();
+    showToast(store, 'common.undo', { undo: jest.fn() });
+    await restoreBackup(store, BACKUP_FIXTURE);
+    expect(store.getState().toast).toBeNull();
+  });
+
   test('requests the notification permission for a restored reminder', async () => {
     const { store, scheduler } = await createTestStore({ profile: null });
     await restoreBackup(store, BACKUP_FIXTURE);

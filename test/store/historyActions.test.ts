@@ -64,6 +64,16 @@ describe('backfillDay', () => {
     expect(await readEntries()).toEqual(linkedRows);
   });
 
+  test('is undone on a day that a time-zone change has taken above 100', async () => {
+    const cigarettes = buildCigarettes(120, '2026-03-09T10:00+01:00');
+    const { store, readEntries } = await createStore({ cigarettes });
+    const { undo } = await backfillDay(store, { dayKey, count: 10, triggerIds: [] });
+
+    await undo();
+
+    expect((await readEntries()).cigarettes).toEqual(cigarettes);
+  });
+
   test.each([
     ['2026-03-10', 5, 'dayOutOfRange'],
     ['2026-02-28', 5, 'dayOutOfRange'],

@@ -3,7 +3,8 @@ import {
   previewImport,
   shareHistoryCsv,
 } from '../../src/store/historyTransferActions';
-import { logCigarette } from '../../src/store/loggingActions';
+import { syncWithDevice } from '../../src/store/lifecycleActions';
+import { logCigarette, updateCigarette } from '../../src/store/loggingActions';
 import { createTestStore } from '../support/createTestStore';
 import { buildCigarette, buildCigarettes, buildCraving } from '../support/entries';
 import { createPickedFile } from '../support/FakeFileService';
@@ -52,6 +53,29 @@ test('undo restores the log, its smoke-free days and its triggers', async () => 
   await undo();
 
   expect([await readEntries(), await readStoredState()]).toEqual(expectedData);
+});
+
+test('undo keeps an imported trigger that another cigarette has since received', async () => {
+  const cigarette = buildCigarette('2026-03-10T09:00+01:00');
+  const { store, readEntries } = await createTestStore({ cigarettes: [cigarette] });
+  const { undo } = await importHistory(store, parseText(HISTORY_TEXT));
+  const triggerIds = [store.getState().triggers.at(-1)!.id];
+  await updateCigarette(store, cigarette.id, { triggerIds });
+
+  await undo();
+
+  expect((await readEntries()).cigarettes).toEqual([{ ...cigarette, triggerIds }]);
+});
+
+test('an import uses the days of a time zone that changed after the preview', async () => {
+  const { store, device, readEntries } = await createTestStore();
+  const history = parseText('Date,Time\n2026-02-02,1:00');
+  device.timeZone = 'America/Toronto';
+  await syncWithDevice(store);
+
+  await importHistory(store, history);
+
+  expect((await readEntries()).cigarettes).toMatchObject([{ dayKey: '2026-02-01' }]);
 });
 
 test.each(['en-US', 'fr-FR'])('an export in %s imports into a new log', async (languageTag) => {

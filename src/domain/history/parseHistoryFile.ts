@@ -1,6 +1,6 @@
 /** Turns the text of a history file, in any accepted format, into dated records. */
-import { z } from 'zod/v3';
 import { backupHeaderSchema } from '../backup/backupFile';
+import { getDayKey } from '../calendar';
 import { MAX_VALUE_LENGTH } from './cellText';
 import { assertValidCounts } from './countChecks';
 import { parseCsvTable } from './csvTable';
@@ -17,6 +17,8 @@ import { parseRowDates, resolveRow, type DateOptions } from './resolveRow';
 export interface ParsedHistory {
   format: HistoryFormat;
   records: HistoryRecord[];
+  /** The zone of the day keys of `records`. */
+  timeZone: string;
   unreadableRows: UnreadableRow[];
   ignoredRowCount: number;
   unusedHeaders: string[];
@@ -101,9 +103,23 @@ export function parseHistoryFile(text: string, options: DateOptions): ParsedHist
   return {
     format: file.format,
     records,
+    timeZone: options.timeZone,
     unreadableRows,
     ignoredRowCount: rows.length - records.length - unreadableRows.length,
     unusedHeaders: file.unusedHeaders ?? [],
     ambiguousDate: detectedOrder ? null : findAmbiguousDate(rows),
   };
+}
+
+/** `history` with the day keys of `timeZone`, which can change between the preview and the write. */
+export function convertHistoryZone(history: ParsedHistory, timeZone: string): ParsedHistory {
+  if (history.timeZone === timeZone) {
+    return history;
+  }
+  const records = history.records.map((record) =>
+    record.timestamp === null
+      ? record
+      : { ...record, dayKey: getDayKey(record.timestamp, timeZone) },
+  );
+  return { ...history, records, timeZone };
 }

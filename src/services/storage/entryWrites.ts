@@ -59,7 +59,7 @@ async function selectSmokeFreeDays(database: SqlDatabase, dayKeys: DayKey[]): Pr
 async function expandEntryChange(
   database: SqlDatabase,
   change: EntryChange,
-): Promise<Required<EntryChange>> {
+): Promise<Required<Omit<EntryChange, 'isUndo'>>> {
   const { removed = {}, added = {} } = change;
   const removedCravingIds = new Set(listIds(removed.cravings));
   const linkedCravings = (await selectLinkedCravings(database, removed.cigarettes)).filter(
@@ -94,7 +94,7 @@ async function assertDailyLimit(database: SqlDatabase, dayKeys: DayKey[]): Promi
 
 /**
  * Applies `change` and returns it with its consequences, so that its inverse restores every row.
- * Throws a `RuleError` when a day would exceed the daily limit.
+ * Throws a `RuleError` when a day would exceed the daily limit, except for an Undo.
  */
 export async function applyEntryChange(
   database: SqlDatabase,
@@ -103,6 +103,8 @@ export async function applyEntryChange(
   const expandedChange = await expandEntryChange(database, change);
   await deleteEntries(database, expandedChange.removed);
   await insertEntries(database, expandedChange.added);
-  await assertDailyLimit(database, listIncreasedDays(change));
+  if (!change.isUndo) {
+    await assertDailyLimit(database, listIncreasedDays(change));
+  }
   return expandedChange;
 }

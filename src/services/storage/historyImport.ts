@@ -1,14 +1,14 @@
 /** Plans and writes a history import against the stored log. */
 import { ALL_DAYS } from '../../domain/calendar';
 import { invertEntryChange, type EntryChange } from '../../domain/entryChange';
-import type { ParsedHistory } from '../../domain/history/parseHistoryFile';
+import { convertHistoryZone, type ParsedHistory } from '../../domain/history/parseHistoryFile';
 import { planImport, type ImportPlan } from '../../domain/history/planImport';
 import type { ImportClock } from '../../domain/history/selectNewRecords';
 import { getCoveringRange } from '../../domain/history/summarizeImport';
 import { selectEntries } from './entryQueries';
 import { applyEntryChange } from './entryWrites';
 import type { SqlDatabase } from './SqlDatabase';
-import { createIdGenerator, deleteRows, insertRows } from './statements';
+import { createIdGenerator, insertRows } from './statements';
 import { selectStoredState } from './storedState';
 
 interface InsertedHistory {
@@ -19,9 +19,10 @@ interface InsertedHistory {
 /** Writes nothing. */
 export async function selectImportPlan(
   database: SqlDatabase,
-  history: ParsedHistory,
+  parsedHistory: ParsedHistory,
   clock: ImportClock,
 ): Promise<ImportPlan> {
+  const history = convertHistoryZone(parsedHistory, clock.timeZone);
   const range = getCoveringRange(history.records.map(({ dayKey }) => dayKey));
   const storedEntries = await selectEntries(database, range ?? ALL_DAYS);
   const { triggers } = await selectStoredState(database);
@@ -29,7 +30,7 @@ export async function selectImportPlan(
   return planImport(history, { ...clock, storedEntries, triggers, generateId });
 }
 
-/** Call this inside a transaction. It plans again, because the log may have changed since the preview. */
+/** Call inside a transaction. Plans again, because the log may have changed since the preview. */
 export async function insertHistory(
   database: SqlDatabase,
   history: ParsedHistory,
@@ -40,16 +41,15 @@ export async function insertHistory(
   return { plan, change: await applyEntryChange(database, { added: plan.added }) };
 }
 
-/** Reverses `insertHistory`. Call this inside a transaction. */
+/** Call inside a transaction. Reverses `insertHistory`, but keeps a trigger that is in use since. */
 export async function deleteHistory(
   database: SqlDatabase,
   { plan, change }: InsertedHistory,
 ): Promise<void> {
   await applyEntryChange(database, invertEntryChange(change));
-  await deleteRows(
-    database,
-    'triggers',
-    'id',
-    plan.newTriggers.map(({ id }) => id),
+  await database.executeStatement(
+    `DELETE FROM triggers WHERE id IN (SELECT value FROM json_each(?))
+     AND id NOT IN (SELECT triggerId FROM cigaretteTriggers)`,
+    [JSON.stringify(plan.newTriggers.map(({ id }) => id))],
   );
 }
