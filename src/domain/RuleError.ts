@@ -1,5 +1,5 @@
 /** Each code has a user message under `errors.rules` in the translations. */
-export type RuleErrorCode =
+type RuleErrorCode =
   'dailyLimit' | 'futureTime' | 'dayOutOfRange' | 'invalidInput' | 'clockSetBack' | 'triggerLimit';
 
 /** A write that a product rule refuses. Nothing was stored. */

@@ -6,6 +6,12 @@ import { millisecondsInDay, millisecondsInMinute, minutesInHour } from 'date-fns
 import type { DayKey, DayRange } from './model';
 import { getUtcOffsetMs } from './utcOffset';
 
+export interface ZonedNow {
+  now: number;
+  timeZone: string;
+}
+
+export const UNIX_EPOCH_DAY: DayKey = '1970-01-01';
 export const NOON_MINUTE_OF_DAY = 12 * minutesInHour;
 
 /** Includes every stored day. */
@@ -16,7 +22,7 @@ export function getUtcMidnight(dayKey: DayKey): number {
   return Date.parse(dayKey);
 }
 
-function getUtcDayKey(timestamp: number): DayKey {
+export function getUtcDayKey(timestamp: number): DayKey {
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 
@@ -43,6 +49,18 @@ export function listDays({ startDay, endDay }: DayRange): DayKey[] {
 /** The range of `dayCount` days that ends on `endDay`. */
 export function getTrailingRange(endDay: DayKey, dayCount: number): DayRange {
   return { startDay: addDays(endDay, 1 - dayCount), endDay };
+}
+
+export function getSingleDayRange(dayKey: DayKey): DayRange {
+  return { startDay: dayKey, endDay: dayKey };
+}
+
+/** From the earliest of `dayKeys` to the latest; null when it is empty. */
+export function getCoveringRange(dayKeys: DayKey[]): DayRange | null {
+  const sortedDays = [...new Set(dayKeys)].sort();
+  const [startDay] = sortedDays;
+  const endDay = sortedDays.at(-1);
+  return startDay && endDay ? { startDay, endDay } : null;
 }
 
 export function getDayKey(timestamp: number, timeZone: string): DayKey {

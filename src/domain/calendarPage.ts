@@ -1,6 +1,7 @@
 /** One month of the quota calendar. A month is identified by its first day. */
 import { daysInWeek } from 'date-fns/constants';
-import { addDays, getUtcMidnight } from './calendar';
+import { clampDay } from './backfill';
+import { addDays, getUtcDayKey, getUtcMidnight } from './calendar';
 import {
   isOverQuota,
   summarizeDays,
@@ -9,7 +10,7 @@ import {
   type SummaryContext,
 } from './daySummary';
 import type { DayKey, DayRange } from './model';
-import { listWeekDays } from './weekdays';
+import { getIndexInWeek } from './weekdays';
 
 /** `noQuota` is a logged day before the first plan. An `inactive` day has nothing to open. */
 export type CalendarStatus =
@@ -32,7 +33,7 @@ export interface CalendarPage {
 export function addMonths(dayKey: DayKey, monthCount: number): DayKey {
   const date = new Date(getUtcMidnight(getMonthStart(dayKey)));
   date.setUTCMonth(date.getUTCMonth() + monthCount);
-  return date.toISOString().slice(0, 10);
+  return getUtcDayKey(date.getTime());
 }
 
 function getMonthStart(dayKey: DayKey): DayKey {
@@ -45,8 +46,7 @@ export function getHistoryMonths(historyStartDay: DayKey, todayKey: DayKey): Day
 
 /** The days of the month of `dayKey`, or of the nearest month in `monthRange`. */
 export function getPageRange(dayKey: DayKey, monthRange: DayRange): DayRange {
-  const lowerBounded = dayKey < monthRange.startDay ? monthRange.startDay : getMonthStart(dayKey);
-  const startDay = lowerBounded > monthRange.endDay ? monthRange.endDay : lowerBounded;
+  const startDay = clampDay(getMonthStart(dayKey), monthRange);
   return { startDay, endDay: addDays(addMonths(startDay, 1), -1) };
 }
 
@@ -82,7 +82,7 @@ export function buildCalendarPage(
     ...day,
     status: getCalendarStatus(day, context.todayKey),
   }));
-  const leadingCount = listWeekDays(pageRange.startDay, firstWeekday).indexOf(pageRange.startDay);
+  const leadingCount = getIndexInWeek(pageRange.startDay, firstWeekday);
   const weekCount = Math.ceil((leadingCount + days.length) / daysInWeek);
   const countDays = (...statuses: CalendarStatus[]) =>
     days.filter(({ status }) => statuses.includes(status)).length;

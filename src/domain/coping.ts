@@ -4,6 +4,7 @@ import { z } from 'zod/v3';
 import { getMinuteOfDay } from './calendar';
 import { MAX_COPING_PLAN_LENGTH, MAX_REASON_LENGTH } from './limits';
 import type { Reason, Trigger } from './model';
+import { Tally } from './Tally';
 import { countCodePoints, normalizeText } from './text';
 import type { LabeledTrigger, RankedTrigger, TriggerCounts } from './triggers';
 
@@ -66,12 +67,9 @@ export function countTriggersNearTime(
     const distance = Math.abs(getMinuteOfDay(smokedAt, timeZone) - minuteOfDay);
     return Math.min(distance, minutesInDay - distance) <= WINDOW_RADIUS_MINUTES;
   });
-  const countById = new Map<string, number>();
-  for (const triggerId of nearbyCigarettes.flatMap(({ triggerIds }) => triggerIds)) {
-    countById.set(triggerId, (countById.get(triggerId) ?? 0) + 1);
-  }
+  const countById = new Tally(nearbyCigarettes.flatMap(({ triggerIds }) => triggerIds));
   return {
-    counts: Array.from(countById, ([triggerId, count]) => ({ triggerId, count })),
+    counts: countById.listCounts().map(([triggerId, count]) => ({ triggerId, count })),
     taggedCount: nearbyCigarettes.length,
   };
 }

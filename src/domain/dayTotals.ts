@@ -1,5 +1,5 @@
 /** Totals and averages over several days. */
-import type { DaySummary } from './daySummary';
+import { isWithinQuota, type DaySummary } from './daySummary';
 
 type SummableField =
   'smokedCount' | 'resistedCount' | 'smokedCravingCount' | 'avoidedCount' | 'savedCents';
@@ -8,9 +8,18 @@ export function sumDays(days: DaySummary[], field: SummableField): number {
   return days.reduce((sum, day) => sum + day[field], 0);
 }
 
+export function listCompletedDays(days: DaySummary[]): DaySummary[] {
+  return days.filter(({ isCompleted }) => isCompleted);
+}
+
+/** Only a completed day counts, because the total of any other one is partial. */
+export function countDaysWithinQuota(days: DaySummary[]): number {
+  return listCompletedDays(days).filter(isWithinQuota).length;
+}
+
 /** Cigarettes per completed day; null when `days` has none. */
 export function computeDailyAverage(days: DaySummary[]): number | null {
-  const completedDays = days.filter(({ isCompleted }) => isCompleted);
+  const completedDays = listCompletedDays(days);
   return completedDays.length === 0
     ? null
     : sumDays(completedDays, 'smokedCount') / completedDays.length;

@@ -1,5 +1,6 @@
 /** A write to the log, as the rows to remove and the rows to add. Its inverse is the Undo. */
 import type { DayKey, EntrySet } from './model';
+import { Tally } from './Tally';
 
 /** An edit lists the old row in `removed` and the new one, with the same id, in `added`. */
 export interface EntryChange {
@@ -15,12 +16,7 @@ export function invertEntryChange({ removed, added }: EntryChange): EntryChange 
 
 /** The days that have more cigarettes after `change` than before. */
 export function listIncreasedDays({ removed, added }: EntryChange): DayKey[] {
-  const deltaByDay = new Map<DayKey, number>();
-  for (const { dayKey } of added?.cigarettes ?? []) {
-    deltaByDay.set(dayKey, (deltaByDay.get(dayKey) ?? 0) + 1);
-  }
-  for (const { dayKey } of removed?.cigarettes ?? []) {
-    deltaByDay.set(dayKey, (deltaByDay.get(dayKey) ?? 0) - 1);
-  }
-  return [...deltaByDay].filter(([, delta]) => delta > 0).map(([dayKey]) => dayKey);
+  const deltaByDay = new Tally(added?.cigarettes?.map(({ dayKey }) => dayKey));
+  removed?.cigarettes?.forEach(({ dayKey }) => deltaByDay.addCount(dayKey, -1));
+  return deltaByDay.listCounts().flatMap(([dayKey, delta]) => (delta > 0 ? [dayKey] : []));
 }

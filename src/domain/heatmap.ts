@@ -48,13 +48,13 @@ function computeSlotAverages(days: DaySlots[]): number[] {
 }
 
 function findPeakDayType(days: DaySlots[], slotIndex: number): HeatmapPeak['dayType'] {
-  const weekendDays = days.filter(({ dayKey }) => isWeekend(dayKey));
-  const workingDays = days.filter(({ dayKey }) => !isWeekend(dayKey));
-  if (weekendDays.length === 0 || workingDays.length === 0) {
+  const weekends = days.filter(({ dayKey }) => isWeekend(dayKey));
+  const weekdays = days.filter(({ dayKey }) => !isWeekend(dayKey));
+  if (weekends.length === 0 || weekdays.length === 0) {
     return 'anyDay';
   }
-  const weekendAverage = computeSlotAverages(weekendDays)[slotIndex] ?? 0;
-  const weekdayAverage = computeSlotAverages(workingDays)[slotIndex] ?? 0;
+  const weekendAverage = computeSlotAverages(weekends)[slotIndex] ?? 0;
+  const weekdayAverage = computeSlotAverages(weekdays)[slotIndex] ?? 0;
   if (weekdayAverage >= DOMINANCE_RATIO * weekendAverage) {
     return 'weekdays';
   }

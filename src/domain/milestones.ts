@@ -1,6 +1,6 @@
 /** Milestones are cumulative totals over completed days, so no later day lowers them. */
-import { isWithinQuota, type DaySummary } from './daySummary';
-import { sumDays } from './dayTotals';
+import type { DaySummary } from './daySummary';
+import { countDaysWithinQuota, listCompletedDays, sumDays } from './dayTotals';
 
 export const MILESTONE_METRICS = [
   'resistedCount',
@@ -32,12 +32,12 @@ export interface Milestone {
 }
 
 function computeTotals(days: DaySummary[]): Record<MilestoneMetric, number> {
-  const completedDays = days.filter(({ isCompleted }) => isCompleted);
+  const completedDays = listCompletedDays(days);
   return {
     resistedCount: sumDays(completedDays, 'resistedCount'),
     avoidedCount: sumDays(completedDays, 'avoidedCount'),
     savedCents: sumDays(completedDays, 'savedCents'),
-    withinQuotaDayCount: completedDays.filter(isWithinQuota).length,
+    withinQuotaDayCount: countDaysWithinQuota(days),
     smokeFreeDayCount: completedDays.filter(({ isSmokeFree }) => isSmokeFree).length,
   };
 }

@@ -1,12 +1,7 @@
 /** When the notifications of one family recur. */
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
-import { addDays, countDaysBetween, getDayKey, getTimestamp } from './calendar';
+import { addDays, countDaysBetween, getDayKey, getTimestamp, type ZonedNow } from './calendar';
 import type { DayKey, NotificationFrequency, NotificationSetting } from './model';
-
-export interface ZonedNow {
-  now: number;
-  timeZone: string;
-}
 
 interface Recurrence extends Pick<NotificationSetting, 'time' | 'frequency'> {
   /** Any day on which the recurrence falls. It sets the phase and is not a lower bound. */

@@ -1,7 +1,14 @@
 /** Which notifications are pending, and what each one says. */
-import { addDays, countDaysBetween, getDayKey, getTrailingRange } from './calendar';
-import { isWithinQuota, summarizeDays, type DayCounts } from './daySummary';
-import { sumDays } from './dayTotals';
+import {
+  addDays,
+  countDaysBetween,
+  getDayKey,
+  getTrailingRange,
+  UNIX_EPOCH_DAY,
+  type ZonedNow,
+} from './calendar';
+import { summarizeDays, type DayCounts } from './daySummary';
+import { countDaysWithinQuota, sumDays } from './dayTotals';
 import type { DayKey, DayRange, NotificationSetting, PlanHistory } from './model';
 import {
   getNextDeliveryDay,
@@ -9,7 +16,6 @@ import {
   INTERVAL_DAYS,
   listOccurrences,
   type Occurrence,
-  type ZonedNow,
 } from './notificationRecurrence';
 import { getActivePlan, getPlanEndDay } from './quota';
 
@@ -17,7 +23,6 @@ const MAX_PENDING_COUNT = 30;
 const MAX_SETUP_REMINDER_COUNT = 3;
 const FEEDBACK_DAY_COUNT = 7;
 const ONBOARDING_REMINDER_TIME = '10:00';
-const EPOCH_DAY: DayKey = '1970-01-01';
 
 export type NotificationMessage =
   | { family: 'setup'; reason: 'onboardingUnfinished' | 'planEnded' }
@@ -25,7 +30,7 @@ export type NotificationMessage =
   /** `sequenceNumber` rises by one per occurrence, and a reschedule does not change it. */
   | { family: 'encouragement'; sequenceNumber: number };
 
-export type PlannedNotification = NotificationMessage & Occurrence;
+type PlannedNotification = NotificationMessage & Occurrence;
 
 interface OccurrenceContext extends ZonedNow, Pick<PlanHistory, 'plans' | 'pauses'> {}
 
@@ -83,11 +88,11 @@ function createMessage(
       return {
         family,
         resistedCount: sumDays(days, 'resistedCount'),
-        withinQuotaDayCount: days.filter((day) => day.isCompleted && isWithinQuota(day)).length,
+        withinQuotaDayCount: countDaysWithinQuota(days),
       };
     }
     case 'encouragement': {
-      const dayNumber = countDaysBetween(EPOCH_DAY, deliveryDay);
+      const dayNumber = countDaysBetween(UNIX_EPOCH_DAY, deliveryDay);
       return { family, sequenceNumber: Math.floor(dayNumber / INTERVAL_DAYS[frequency]) };
     }
   }

@@ -1,6 +1,6 @@
 /** The figures of a Tracking range. */
-import { isWithinQuota, type DaySummary } from './daySummary';
-import { computeDailyAverage, sumDays } from './dayTotals';
+import type { DaySummary } from './daySummary';
+import { computeDailyAverage, countDaysWithinQuota, listCompletedDays, sumDays } from './dayTotals';
 
 export const RANGE_DAY_COUNTS = [7, 30, 90] as const;
 export type RangeDayCount = (typeof RANGE_DAY_COUNTS)[number];
@@ -8,13 +8,12 @@ export type RangeDayCount = (typeof RANGE_DAY_COUNTS)[number];
 export type RangeTotals = ReturnType<typeof computeRangeTotals>;
 
 export function computeRangeTotals(days: DaySummary[]) {
-  const quotaDays = days.filter(({ isCompleted, quota }) => isCompleted && quota !== null);
   return {
     smokedCount: sumDays(days, 'smokedCount'),
     dailyAverage: computeDailyAverage(days),
     /** The completed days that have a quota; `withinQuotaCount` counts among these. */
-    quotaDayCount: quotaDays.length,
-    withinQuotaCount: quotaDays.filter(isWithinQuota).length,
+    quotaDayCount: listCompletedDays(days).filter(({ quota }) => quota !== null).length,
+    withinQuotaCount: countDaysWithinQuota(days),
     avoidedCount: sumDays(days, 'avoidedCount'),
     savedCents: sumDays(days, 'savedCents'),
     resistedCount: sumDays(days, 'resistedCount'),

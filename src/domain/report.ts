@@ -1,9 +1,10 @@
 /** The figures of the doctor's report. They come from the same day summaries as the screens. */
 import { daysInWeek } from 'date-fns/constants';
-import { addDays, getTrailingRange, getUtcMidnight } from './calendar';
-import { clipRange, isWithinQuota, type DaySummary } from './daySummary';
-import { computeDailyAverage } from './dayTotals';
+import { addDays, getSingleDayRange, getTrailingRange } from './calendar';
+import { clipRange, type DaySummary } from './daySummary';
+import { computeDailyAverage, countDaysWithinQuota, listCompletedDays } from './dayTotals';
 import type { DayKey, DayRange } from './model';
+import { getIndexInWeek } from './weekdays';
 
 export const REPORT_PERIODS = ['month', 'quarter', 'year', 'all'] as const;
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];
@@ -32,29 +33,28 @@ export function getReportRange(
     : clipRange(getTrailingRange(todayKey, PERIOD_DAY_COUNTS[period]), historyStartDay);
 }
 
-function totalCompletedDays(days: DaySummary[]): CompletedDayTotals {
-  const completedDays = days.filter(({ isCompleted }) => isCompleted);
+function computeCompletedDayTotals(days: DaySummary[]): CompletedDayTotals {
+  const completedDays = listCompletedDays(days);
   const quotas = completedDays.flatMap(({ quota }) => quota ?? []);
   const hasQuota = quotas.length > 0;
   return {
     completedCount: completedDays.length,
     smokedAverage: computeDailyAverage(days),
     quotaAverage: hasQuota ? quotas.reduce((sum, quota) => sum + quota) / quotas.length : null,
-    withinQuotaCount: hasQuota ? completedDays.filter(isWithinQuota).length : null,
+    withinQuotaCount: hasQuota ? countDaysWithinQuota(days) : null,
   };
 }
 
 /** Splits consecutive `days` into calendar weeks. The first and the last can be partial. */
 export function summarizeWeeks(days: DaySummary[], firstWeekday: number): ReportWeek[] {
   return days.flatMap(({ dayKey }, dayIndex) => {
-    const weekday = new Date(getUtcMidnight(dayKey)).getUTCDay();
-    const weekOffset = (weekday - firstWeekday + daysInWeek) % daysInWeek;
-    if (dayIndex > 0 && weekOffset > 0) {
+    const indexInWeek = getIndexInWeek(dayKey, firstWeekday);
+    if (dayIndex > 0 && indexInWeek > 0) {
       return [];
     }
-    const weekDays = days.slice(dayIndex, dayIndex + daysInWeek - weekOffset);
+    const weekDays = days.slice(dayIndex, dayIndex + daysInWeek - indexInWeek);
     const endDay = addDays(dayKey, weekDays.length - 1);
-    return [{ startDay: dayKey, endDay, ...totalCompletedDays(weekDays) }];
+    return [{ startDay: dayKey, endDay, ...computeCompletedDayTotals(weekDays) }];
   });
 }
 
@@ -66,7 +66,7 @@ export function listUnloggedRanges(days: DaySummary[]): DayRange[] {
     if (lastRange?.endDay === addDays(dayKey, -1)) {
       lastRange.endDay = dayKey;
     } else {
-      ranges.push({ startDay: dayKey, endDay: dayKey });
+      ranges.push(getSingleDayRange(dayKey));
     }
   }
   return ranges;

@@ -1,7 +1,7 @@
 /** Money saved, in integer cents. */
 import type { DayKey, SavingsPeriod } from './model';
 
-export type PackPricing = Pick<SavingsPeriod, 'packSize' | 'packPriceCents'>;
+type PackPricing = Pick<SavingsPeriod, 'packSize' | 'packPriceCents'>;
 
 /** Multiplies before dividing, so that the price of one cigarette is never rounded. */
 export function computeCostCents(pricing: PackPricing, cigaretteCount: number): number {

@@ -2,6 +2,7 @@
 import { z } from 'zod/v3';
 import {
   findTriggerByLabel,
+  isActiveLabel,
   validateLabelLength,
   validateNewTrigger,
   type LabeledTrigger,
@@ -22,8 +23,7 @@ export function validateRename(
 
 /** The label of an archived trigger is valid, because adding it restores that trigger. */
 function validateAddition(triggers: LabeledTrigger[], text: string): TriggerFormError | null {
-  const isActiveDuplicate = findTriggerByLabel(triggers, text)?.archived === false;
-  return isActiveDuplicate ? 'labelDuplicate' : validateNewTrigger(triggers, text);
+  return isActiveLabel(triggers, text) ? 'labelDuplicate' : validateNewTrigger(triggers, text);
 }
 
 /** Validates a new trigger when `triggerId` is undefined. */

@@ -31,9 +31,16 @@ export function findTriggerByLabel(
   return triggers.find(({ label }) => label.toLowerCase() === lowerCaseLabel);
 }
 
+export function countActiveCustomTriggers(triggers: Trigger[]): number {
+  return triggers.filter(({ builtIn, archived }) => !builtIn && !archived).length;
+}
+
+export function isActiveLabel(triggers: LabeledTrigger[], text: string): boolean {
+  return findTriggerByLabel(triggers, text)?.archived === false;
+}
+
 export function hasReachedTriggerLimit(triggers: Trigger[]): boolean {
-  const activeTriggers = triggers.filter(({ builtIn, archived }) => !builtIn && !archived);
-  return activeTriggers.length >= MAX_ACTIVE_CUSTOM_TRIGGERS;
+  return countActiveCustomTriggers(triggers) >= MAX_ACTIVE_CUSTOM_TRIGGERS;
 }
 
 export function validateLabelLength(text: string): TriggerLabelError | null {
@@ -49,8 +56,7 @@ export function validateNewTrigger(
   triggers: LabeledTrigger[],
   text: string,
 ): TriggerLabelError | null {
-  const isActiveDuplicate = findTriggerByLabel(triggers, text)?.archived === false;
-  const exceedsLimit = !isActiveDuplicate && hasReachedTriggerLimit(triggers);
+  const exceedsLimit = !isActiveLabel(triggers, text) && hasReachedTriggerLimit(triggers);
   return validateLabelLength(text) ?? (exceedsLimit ? 'triggerLimit' : null);
 }
 

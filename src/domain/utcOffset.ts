@@ -6,7 +6,7 @@ import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { formatInTimeZone, getTimezoneOffset } from 'date-fns-tz';
 
 /** `offsetMs` applies to the instants in `[startAt, endAt)`. */
-export interface OffsetSegment {
+interface OffsetSegment {
   startAt: number;
   endAt: number;
   offsetMs: number;

@@ -2,7 +2,8 @@
 import { daysInWeek } from 'date-fns/constants';
 import { getTrailingRange } from './calendar';
 import { summarizeDays, type DayCounts, type DaySummary, type SummaryContext } from './daySummary';
-import { computeDailyAverage, sumDays } from './dayTotals';
+import { computeDailyAverage, listCompletedDays, sumDays } from './dayTotals';
+import { clampToRange } from './limits';
 import type { DayKey, DayRange } from './model';
 import { getLatestSavingsPeriod } from './savings';
 
@@ -25,18 +26,16 @@ export function getComparisonRange(todayKey: DayKey): DayRange {
   return getTrailingRange(todayKey, 2 * daysInWeek);
 }
 
-function countCompletedDays(days: DaySummary[]): number {
-  return days.filter(({ isCompleted }) => isCompleted).length;
-}
-
 function computeWeekAverage(days: DaySummary[]): number | null {
-  return countCompletedDays(days) < MIN_COMPLETED_DAY_COUNT ? null : computeDailyAverage(days);
+  return listCompletedDays(days).length < MIN_COMPLETED_DAY_COUNT
+    ? null
+    : computeDailyAverage(days);
 }
 
 /** Only an average of 0 gives 100. */
 function computeReductionPercent(average: number, baselinePerDay: number): number {
   const percentage = Math.round((100 * (baselinePerDay - average)) / baselinePerDay);
-  return average === 0 ? 100 : Math.max(0, Math.min(99, percentage));
+  return average === 0 ? 100 : clampToRange(percentage, { min: 0, max: 99 });
 }
 
 /** The last 7 days include today, as in Tracking, so both tabs show the same figures. */
@@ -46,7 +45,7 @@ export function compareWeeks(dayCounts: DayCounts[], context: SummaryContext): W
   const average = computeWeekAverage(currentWeek);
   const { baselinePerDay } = getLatestSavingsPeriod(context.savingsPeriods);
   return {
-    completedDayCount: countCompletedDays(currentWeek),
+    completedDayCount: listCompletedDays(currentWeek).length,
     average,
     previousAverage: computeWeekAverage(days.slice(0, daysInWeek)),
     baselinePerDay,

@@ -56,7 +56,7 @@ export function createFormatters(options: FormatterOptions) {
   function formatDay(dayKey: DayKey, format: Intl.DateTimeFormatOptions): string {
     const text = formatUtc(getUtcMidnight(dayKey), format);
     // French writes the first day of a month as an ordinal, which Intl does not.
-    return language === 'fr' ? text.replace(/(^|\s)1(?=\s)/, '$11er') : text;
+    return language === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
   }
 
   const getYearFormat = (dayKey: DayKey): Intl.DateTimeFormatOptions =>

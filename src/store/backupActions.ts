@@ -36,7 +36,7 @@ export async function shareBackup(store: AppStore): Promise<void> {
   }
   const name = `calando-backup-${store.getState().todayKey}.json`;
   await files.shareTextFile({ name, content, mimeType: 'application/json' });
-  // The file has already left, so a failure to store its date is not a failure of the backup.
+  // The file is already shared, so a failure to store its date is not a failure of the backup.
   await commitTransaction(store, (database) =>
     updateRows(database, 'settings', { lastBackupAt: createdAt }),
   ).catch(device.logError);

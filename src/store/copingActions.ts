@@ -10,6 +10,7 @@ import {
   insertRows,
   updateRows,
 } from '../services/storage/statements';
+import { selectReasons } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
 
@@ -21,7 +22,7 @@ function parseText(schema: ZodType<string>, text: string): string {
   return result.data;
 }
 
-/** Empty `text` removes the user's plan, which brings back the suggestion of a built-in trigger. */
+/** Empty `text` removes the user's plan, which restores the suggestion of a built-in trigger. */
 export function saveCopingPlan(store: AppStore, triggerId: string, text: string): Promise<void> {
   return commitTransaction(store, (database) => {
     const copingPlan = parseText(copingPlanSchema, text) || null;
@@ -32,12 +33,12 @@ export function saveCopingPlan(store: AppStore, triggerId: string, text: string)
 /** Rewrites the whole list, because the order of the reasons is the order of their rows. */
 function replaceReasons(
   store: AppStore,
-  buildReasons: (reasons: Reason[], createId: () => string) => Reason[],
+  buildReasons: (reasons: Reason[], generateId: () => string) => Reason[],
 ): Promise<void> {
   return commitTransaction(store, async (database) => {
-    const createId = await createIdGenerator(database);
-    const { reasons } = store.getState();
-    const newReasons = buildReasons(reasons, createId);
+    const generateId = await createIdGenerator(database);
+    const reasons = await selectReasons(database);
+    const newReasons = buildReasons(reasons, generateId);
     if (newReasons.length > MAX_REASON_COUNT) {
       const message = `Reason count ${newReasons.length} is above ${MAX_REASON_COUNT}`;
       throw new RuleError('invalidInput', message);
@@ -53,9 +54,9 @@ function replaceReasons(
 }
 
 export function addReason(store: AppStore, text: string): Promise<void> {
-  return replaceReasons(store, (reasons, createId) => [
+  return replaceReasons(store, (reasons, generateId) => [
     ...reasons,
-    { id: createId(), text: parseText(reasonTextSchema, text) },
+    { id: generateId(), text: parseText(reasonTextSchema, text) },
   ]);
 }
 

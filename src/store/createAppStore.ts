@@ -27,7 +27,7 @@ export interface AppState extends StoredState {
 
 export type AppStore = StoreApi<AppState> & { services: AppServices };
 
-/** Stands until the database has been read; no screen renders before that. */
+/** The initial value until the database has been read. No screen renders before that. */
 const UNLOADED_STATE: StoredState = {
   profile: null,
   plans: [],

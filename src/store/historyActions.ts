@@ -1,6 +1,6 @@
 /** Corrects the log after the fact, from day detail and from Catch-up. */
 import { canBackfillDay, type Backfill } from '../domain/backfill';
-import { getTimestamp, getTrailingRange, NOON_MINUTE_OF_DAY } from '../domain/calendar';
+import { getSingleDayRange, getTimestamp, NOON_MINUTE_OF_DAY } from '../domain/calendar';
 import { getEntryRows, replaceGroupTriggers, type DayEntry } from '../domain/dayEntries';
 import { DAILY_COUNT_RANGE, isInRange } from '../domain/limits';
 import type { Cigarette, EntrySet } from '../domain/model';
@@ -65,12 +65,12 @@ export async function backfillDay(
     createdAt: Date.now(),
   };
   return commitEntryChange(store, async (database) => {
-    const createId = await createIdGenerator(database);
-    const stored = await selectEntries(database, getTrailingRange(dayKey, 1));
+    const generateId = await createIdGenerator(database);
+    const stored = await selectEntries(database, getSingleDayRange(dayKey));
     return {
       removed: { cigarettes: stored.cigarettes, smokeFreeDays: stored.smokeFreeDays },
       added: {
-        cigarettes: Array.from({ length: count }, () => ({ ...fields, id: createId() })),
+        cigarettes: Array.from({ length: count }, () => ({ ...fields, id: generateId() })),
         smokeFreeDays: count === 0 ? [dayKey] : [],
       },
     };

@@ -6,7 +6,6 @@ import { HistoryFileError } from '../domain/history/HistoryFileError';
 import { parseHistoryFile, type ParsedHistory } from '../domain/history/parseHistoryFile';
 import type { ImportPlan } from '../domain/history/planImport';
 import { summarizeImport, type ImportSummary } from '../domain/history/summarizeImport';
-import { createI18n } from '../i18n/createI18n';
 import { labelTriggers } from '../i18n/labelTriggers';
 import type { PickedFile } from '../services/files/FileService';
 import { readFileText, type FileRefusal } from '../services/files/readFileText';
@@ -14,7 +13,7 @@ import { selectEntries } from '../services/storage/entryQueries';
 import { deleteHistory, insertHistory, selectImportPlan } from '../services/storage/historyImport';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
-import { selectLanguage } from './selectors';
+import { createTranslator, getZonedNow, selectLanguage } from './selectors';
 import { showErrorToast } from './toastActions';
 
 export interface RefusedImport {
@@ -36,10 +35,6 @@ export interface CompletedImport {
   undo: () => Promise<void>;
 }
 
-function getImportClock(store: AppStore) {
-  return { now: Date.now(), timeZone: store.getState().timeZone };
-}
-
 /** Opens the share sheet with the whole log, unless the log is empty. */
 export async function shareHistoryCsv(store: AppStore): Promise<void> {
   const { repository, files } = store.services;
@@ -51,7 +46,7 @@ export async function shareHistoryCsv(store: AppStore): Promise<void> {
   const state = store.getState();
   const { locale, timeZone, todayKey } = state;
   const language = selectLanguage(state);
-  const triggers = labelTriggers(state.triggers, createI18n(language).t);
+  const triggers = labelTriggers(state.triggers, createTranslator(state));
   await files.shareTextFile({
     name: `calando-${todayKey}.csv`,
     content: formatHistoryCsv(entries, { triggers, language, locale, timeZone }),
@@ -70,10 +65,10 @@ export async function previewImport(
     return { status: 'refused', refusal: result.refusal };
   }
   try {
-    const clock = getImportClock(store);
-    const history = parseHistoryFile(result.text, { timeZone: clock.timeZone, dateOrder });
+    const zonedNow = getZonedNow(store.getState());
+    const history = parseHistoryFile(result.text, { timeZone: zonedNow.timeZone, dateOrder });
     const { added, ...plan } = await store.services.repository.runQuery((database) =>
-      selectImportPlan(database, history, clock),
+      selectImportPlan(database, history, zonedNow),
     );
     const summary = summarizeImport(added);
     return { status: 'preview', file, dateOrder, history, summary, ...plan };
@@ -91,7 +86,7 @@ export async function importHistory(
   history: ParsedHistory,
 ): Promise<CompletedImport> {
   const insertedHistory = await commitTransaction(store, (database) =>
-    insertHistory(database, history, getImportClock(store)),
+    insertHistory(database, history, getZonedNow(store.getState())),
   );
   return {
     status: 'completed',

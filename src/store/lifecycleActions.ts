@@ -1,4 +1,4 @@
-/** Launch, and following the phone's clock, zone and locale. */
+/** Launch, and synchronization with the phone's clock, zone and locale. */
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getDayKey } from '../domain/calendar';
 import { deriveDayKeys } from '../services/storage/deriveDayKeys';
@@ -25,7 +25,7 @@ export async function syncWithDevice(store: AppStore): Promise<void> {
     return {
       timeZone,
       todayKey: getDayKey(Date.now(), timeZone),
-      // Keeping the same object spares a render of every screen.
+      // Keeping the same object avoids a render of every screen.
       locale: JSON.stringify(locale) === JSON.stringify(deviceLocale) ? locale : deviceLocale,
     };
   });

@@ -1,5 +1,5 @@
 /** Logs cigarettes and cravings as they happen. */
-import { getDayKey, getTrailingRange } from '../domain/calendar';
+import { getDayKey, getSingleDayRange } from '../domain/calendar';
 import { MAX_CIGARETTES_PER_DAY } from '../domain/limits';
 import type { Cigarette, Craving } from '../domain/model';
 import { RuleError } from '../domain/RuleError';
@@ -25,8 +25,10 @@ function buildCigarette(
 
 function addCigarette(store: AppStore, smokedAt: number, source: Cigarette['source']) {
   return commitEntryChange(store, async (database) => {
-    const createId = await createIdGenerator(database);
-    return { added: { cigarettes: [buildCigarette(store, { id: createId(), smokedAt, source })] } };
+    const generateId = await createIdGenerator(database);
+    return {
+      added: { cigarettes: [buildCigarette(store, { id: generateId(), smokedAt, source })] },
+    };
   });
 }
 
@@ -49,11 +51,11 @@ export function logCraving(
 ): Promise<CommittedChange> {
   const smokedAt = Date.now();
   return commitEntryChange(store, async (database) => {
-    const createId = await createIdGenerator(database);
+    const generateId = await createIdGenerator(database);
     const dayKey = getDayKey(fields.startedAt, store.getState().timeZone);
-    const craving = { ...fields, id: createId(), dayKey, cigaretteId: null };
-    const cigarette = buildCigarette(store, { id: createId(), smokedAt, source: 'craving' });
-    const [counts] = await selectDayCounts(database, getTrailingRange(cigarette.dayKey, 1));
+    const craving = { ...fields, id: generateId(), dayKey, cigaretteId: null };
+    const cigarette = buildCigarette(store, { id: generateId(), smokedAt, source: 'craving' });
+    const [counts] = await selectDayCounts(database, getSingleDayRange(cigarette.dayKey));
     if (fields.outcome === 'resisted' || (counts?.smokedCount ?? 0) >= MAX_CIGARETTES_PER_DAY) {
       return { added: { cravings: [craving] } };
     }

@@ -1,4 +1,5 @@
 /** The answers to the cards on Today. */
+import { ALL_DAYS, getCoveringRange } from '../domain/calendar';
 import type { DayKey } from '../domain/model';
 import { getActivePlan } from '../domain/quota';
 import { selectDayCounts } from '../services/storage/countQueries';
@@ -32,16 +33,17 @@ export function acceptPauseOffer(store: AppStore): Promise<void> {
   });
 }
 
+/** `dayKeys` are in date order. */
 export function dismissUnloggedDays(store: AppStore, dayKeys: DayKey[]): Promise<void> {
   return commitTransaction(store, (database) =>
     updateRows(database, 'settings', { unloggedDismissedDay: dayKeys.at(-1) }),
   );
 }
 
-/** `dayKeys` are in date order. A day that has been logged in the meantime is left as it is. */
+/** A day that has been logged in the meantime is left as it is. */
 export function markDaysSmokeFree(store: AppStore, dayKeys: DayKey[]): Promise<CommittedChange> {
   return commitEntryChange(store, async (database) => {
-    const range = { startDay: dayKeys[0] ?? '', endDay: dayKeys.at(-1) ?? '' };
+    const range = getCoveringRange(dayKeys) ?? ALL_DAYS;
     const loggedDays = (await selectDayCounts(database, range)).map(({ dayKey }) => dayKey);
     return { added: { smokeFreeDays: dayKeys.filter((dayKey) => !loggedDays.includes(dayKey)) } };
   });

@@ -6,20 +6,18 @@ import {
 } from '../domain/notificationRecurrence';
 import { planOnboardingReminder } from '../domain/notificationSchedule';
 import { createFormatters } from '../i18n/createFormatters';
-import { createI18n } from '../i18n/createI18n';
 import { translateChannelNames, translateNotification } from '../i18n/translateNotification';
 import { enqueueSchedulerTask } from '../services/notifications/enqueueSchedulerTask';
 import { updateRows } from '../services/storage/statements';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
-import { selectFormatterOptions, selectLanguage } from './selectors';
+import { createTranslator, getZonedNow, selectFormatterOptions } from './selectors';
 import { showErrorToast, showToast } from './toastActions';
 
 /** Shows the system prompt if the user has not answered it yet. Resolves to true when granted. */
 export async function requestNotificationPermission(store: AppStore): Promise<boolean> {
   const { scheduler } = store.services;
-  const { t } = createI18n(selectLanguage(store.getState()));
-  await scheduler.registerChannels(translateChannelNames(t));
+  await scheduler.registerChannels(translateChannelNames(createTranslator(store.getState())));
   const { isGranted } = await scheduler.requestPermission();
   if (!store.getState().settings.hasRequestedPermission) {
     await commitTransaction(store, (database) =>
@@ -38,11 +36,8 @@ export async function updateNotificationSetting(
   if (change.enabled && !(await requestNotificationPermission(store))) {
     return;
   }
-  const { timeZone } = store.getState();
-  const { family, recurrenceStartDay } = applySettingChange(setting, change, {
-    now: Date.now(),
-    timeZone,
-  });
+  const zonedNow = getZonedNow(store.getState());
+  const { family, recurrenceStartDay } = applySettingChange(setting, change, zonedNow);
   await commitTransaction(store, (database) =>
     updateRows(database, 'notificationSettings', { ...change, recurrenceStartDay }, { family }),
   );
@@ -62,8 +57,8 @@ export async function scheduleOnboardingReminder(store: AppStore): Promise<void>
   }
   const { scheduler } = store.services;
   const state = store.getState();
-  const reminder = planOnboardingReminder({ now: Date.now(), timeZone: state.timeZone });
-  const content = translateNotification(reminder, createI18n(selectLanguage(state)).t);
+  const reminder = planOnboardingReminder(getZonedNow(state));
+  const content = translateNotification(reminder, createTranslator(state));
   await enqueueSchedulerTask(scheduler, async () => {
     await scheduler.cancelAll();
     await scheduler.schedule(reminder.family, reminder, content);

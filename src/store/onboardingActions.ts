@@ -13,14 +13,14 @@ export async function completeOnboarding(store: AppStore, values: OnboardingValu
   const todayKey = getDayKey(onboardedAt, timeZone);
 
   await commitTransaction(store, async (database) => {
-    const createId = await createIdGenerator(database);
+    const generateId = await createIdGenerator(database);
     await insertRows(database, 'profile', [
-      { id: createId(), currency, language: 'system', theme: 'system', onboardedAt },
+      { id: generateId(), currency, language: 'system', theme: 'system', onboardedAt },
     ]);
     await insertRows(database, 'plans', [
       {
         ...getPlanParameters(parsedValues),
-        id: createId(),
+        id: generateId(),
         startDate: todayKey,
         isTargetKept: false,
       },

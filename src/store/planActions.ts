@@ -55,9 +55,9 @@ export function savePlan(store: AppStore, values: PlanFormValues): Promise<boole
     } else {
       await updateRows(database, 'plans', { supersededAt: todayKey }, { id });
     }
-    const createId = await createIdGenerator(database);
+    const generateId = await createIdGenerator(database);
     await insertRows(database, 'plans', [
-      { ...parameters, id: createId(), startDate: todayKey, isTargetKept: false },
+      { ...parameters, id: generateId(), startDate: todayKey, isTargetKept: false },
     ]);
     return true;
   });

@@ -1,16 +1,15 @@
 import type { ReportPeriod } from '../domain/report';
 import { createFormatters } from '../i18n/createFormatters';
-import { createI18n } from '../i18n/createI18n';
 import { labelTriggers } from '../i18n/labelTriggers';
 import { createReport } from '../services/report/createReport';
 import type { AppStore } from './createAppStore';
-import { selectFormatterOptions, selectLanguage } from './selectors';
+import { createTranslator, selectFormatterOptions } from './selectors';
 
 /** Opens the share sheet with the doctor's report as a PDF, in the app's language. */
 export async function shareReport(store: AppStore, period: ReportPeriod): Promise<void> {
   const { repository, files } = store.services;
   const state = store.getState();
-  const { t } = createI18n(selectLanguage(state));
+  const t = createTranslator(state);
   const report = await repository.runQuery((database) =>
     createReport(database, {
       period,

@@ -1,8 +1,7 @@
-/** Brings the pending notifications in line with the database. */
+/** Synchronizes the pending notifications with the database. */
 import { getDayKey } from '../domain/calendar';
 import { NOTIFICATION_FAMILIES } from '../domain/model';
 import { getFeedbackRange, planNotifications } from '../domain/notificationSchedule';
-import { createI18n } from '../i18n/createI18n';
 import { translateChannelNames, translateNotification } from '../i18n/translateNotification';
 import { applySchedule, type ScheduleResult } from '../services/notifications/applySchedule';
 import { enqueueSchedulerTask } from '../services/notifications/enqueueSchedulerTask';
@@ -13,11 +12,11 @@ import { updateRows } from '../services/storage/statements';
 import { selectStoredState } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
-import { selectLanguage } from './selectors';
+import { createTranslator } from './selectors';
 import { showErrorToast } from './toastActions';
 
 /**
- * `changed` keeps the notifications that are already right. `all` replaces them too, because a
+ * `changed` keeps the notifications that already match the schedule. `all` replaces them too, because a
  * force stop on Android or a clock change on iOS breaks a notification that is still listed.
  */
 export type RescheduleScope = 'changed' | 'all';
@@ -34,7 +33,7 @@ async function listRequests(store: AppStore, data: Awaited<ReturnType<typeof sel
   if (!isGranted) {
     return [];
   }
-  const { t } = createI18n(selectLanguage(store.getState()));
+  const t = createTranslator(store.getState());
   await scheduler.registerChannels(translateChannelNames(t));
   const { areNotificationsOff } = data.settings;
   return planNotifications({ ...data, areNotificationsOff, now: Date.now() }).map((planned) => ({

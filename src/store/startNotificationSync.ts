@@ -5,7 +5,7 @@ import { rescheduleNotifications, type RescheduleScope } from './rescheduleNotif
 /** Keeps the reschedule off the path of +1, and makes a burst of entry changes cost one. */
 const ENTRY_DEBOUNCE_MS = 500;
 
-/** Every `commitTransaction` replaces `settings`, so that field stands for all the stored state. */
+/** Every `commitTransaction` replaces `settings`, so that field signals any change of the stored state. */
 const SCHEDULE_FIELDS: (keyof AppState)[] = ['settings', 'locale', 'timeZone', 'todayKey'];
 
 /**

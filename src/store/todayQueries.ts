@@ -1,5 +1,5 @@
 /** Loads the view model of Today. It runs after each +1, so its cost must not follow the history. */
-import { addDays, getTrailingRange } from '../domain/calendar';
+import { addDays, getSingleDayRange, getTrailingRange } from '../domain/calendar';
 import { summarizeDay, summarizeDays, type DaySummary } from '../domain/daySummary';
 import { getLastSmokedAt } from '../domain/lastCigarette';
 import type { EntrySet } from '../domain/model';
@@ -26,7 +26,7 @@ export async function loadTodayOverview(
   const { todayKey } = state;
   const pastRange = getTrailingRange(addDays(todayKey, -1), RECENT_DAY_COUNT);
   const [entries, dayCounts, lastCigarette] = await Promise.all([
-    selectEntries(database, getTrailingRange(todayKey, 1)),
+    selectEntries(database, getSingleDayRange(todayKey)),
     selectDayCounts(database, { ...pastRange, endDay: todayKey }),
     selectLastCigarette(database, todayKey),
   ]);

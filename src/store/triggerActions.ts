@@ -7,21 +7,19 @@ import {
   validateNewTrigger,
   type LabeledTrigger,
 } from '../domain/triggers';
-import { createI18n } from '../i18n/createI18n';
 import { labelTriggers } from '../i18n/labelTriggers';
 import type { SqlDatabase } from '../services/storage/SqlDatabase';
 import { createIdGenerator, insertRows, updateRows } from '../services/storage/statements';
-import { selectStoredState } from '../services/storage/storedState';
+import { selectTriggers } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
-import { selectLanguage } from './selectors';
+import { createTranslator } from './selectors';
 
 async function selectLabeledTriggers(
   store: AppStore,
   database: SqlDatabase,
 ): Promise<LabeledTrigger[]> {
-  const { triggers } = await selectStoredState(database);
-  return labelTriggers(triggers, createI18n(selectLanguage(store.getState())).t);
+  return labelTriggers(await selectTriggers(database), createTranslator(store.getState()));
 }
 
 /** Returns the id of the trigger. A label that exists selects or restores that trigger instead. */
@@ -37,8 +35,8 @@ export function addCustomTrigger(store: AppStore, text: string): Promise<string>
       await updateRows(database, 'triggers', { archived: false }, { id: duplicate.id });
       return duplicate.id;
     }
-    const createId = await createIdGenerator(database);
-    const trigger = { id: createId(), customLabel: normalizeText(text), archived: false };
+    const generateId = await createIdGenerator(database);
+    const trigger = { id: generateId(), customLabel: normalizeText(text), archived: false };
     await insertRows(database, 'triggers', [trigger]);
     return trigger.id;
   });
@@ -63,8 +61,7 @@ export function archiveTrigger(store: AppStore, id: string): Promise<void> {
 
 export function restoreTrigger(store: AppStore, id: string): Promise<void> {
   return commitTransaction(store, async (database) => {
-    const { triggers } = await selectStoredState(database);
-    if (hasReachedTriggerLimit(triggers)) {
+    if (hasReachedTriggerLimit(await selectTriggers(database))) {
       throw new RuleError('triggerLimit', `Restoring trigger ${id} would exceed the limit`);
     }
     await updateRows(database, 'triggers', { archived: false }, { id });

@@ -75,7 +75,7 @@ test('the cards are one plan, then the reasons, then the tips', () => {
   ]);
 });
 
-test('a custom trigger without a plan gives way to the next one', () => {
+test('a custom trigger without a plan is skipped for the next one', () => {
   const ranking = [buildRanked('car', 5, { copingPlan: null }), buildRanked('bus', 4)];
 
   expect(listCopingCards(ranking, [], 0)[0]).toMatchObject({ trigger: { id: 'bus' } });

@@ -38,7 +38,7 @@ test('a total is the sum of rounded days', () => {
   expect(sumDays(summarizeWeek(dayCounts, context), 'savedCents')).toBe(92);
 });
 
-test('cumulative savings stay level over an unlogged day and a day above the baseline', () => {
+test('cumulative savings are constant over an unlogged day and a day above the baseline', () => {
   expect(listCumulativeSavingsCents(week)).toEqual([1080, 1080, 1680, 1680, 2880, 3600, 4740]);
 });
 

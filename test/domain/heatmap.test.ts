@@ -32,7 +32,7 @@ test('scales each two-hour slot against the busiest one', () => {
   expect(levels?.[0]).toEqual([0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0]);
 });
 
-test('a weekday that was logged twice is no darker than the others', () => {
+test('a weekday that was logged twice has the same level as the others', () => {
   const days = buildDays([...WEEKDAYS, '2026-03-09'], { '08:00': 4 });
 
   expect(buildHeatmap(days, ZONE)?.levels.map((row) => row[4])).toEqual([0, 4, 4, 4, 4, 4, 0]);

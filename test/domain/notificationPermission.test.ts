@@ -1,6 +1,6 @@
 import { getPermissionStatus } from '../../src/domain/notificationPermission';
 
-it.each([
+test.each([
   ['never requested', { isGranted: false, canAskAgain: true }, false, 'undetermined'],
   ['refused once on Android', { isGranted: false, canAskAgain: true }, true, 'blocked'],
   ['refused in the system settings', { isGranted: false, canAskAgain: false }, false, 'blocked'],

@@ -16,7 +16,7 @@ const WEEKLY_SETTING: NotificationSetting = {
 };
 
 describe('getNextDeliveryDay', () => {
-  it.each([
+  test.each([
     ['09:00', '2027-01-27'],
     ['10:00', '2027-01-27'],
     ['10:01', '2027-01-26'],
@@ -24,7 +24,7 @@ describe('getNextDeliveryDay', () => {
     expect(getNextDeliveryDay(time, TEN_O_CLOCK)).toBe(expectedDay);
   });
 
-  it('skips a time less than a minute ahead, across midnight too', () => {
+  test('skips a time less than a minute ahead, across midnight too', () => {
     const now = Date.parse('2027-01-26T23:59:30+01:00');
     expect(getNextDeliveryDay('00:00', { ...TEN_O_CLOCK, now })).toBe('2027-01-28');
   });
@@ -38,7 +38,7 @@ describe('listOccurrences', () => {
     ).map(({ deliverAt }) => new Date(deliverAt).toISOString());
   }
 
-  it('has one occurrence on a day that skips its time', () => {
+  test('has one occurrence on a day that skips its time', () => {
     expect(listDailyInstants('2026-10-03', 'Australia/Sydney')).toEqual([
       '2026-10-02T16:30:00.000Z',
       '2026-10-03T16:30:00.000Z',
@@ -46,7 +46,7 @@ describe('listOccurrences', () => {
     ]);
   });
 
-  it('has one occurrence on a day that repeats its time', () => {
+  test('has one occurrence on a day that repeats its time', () => {
     expect(listDailyInstants('2026-10-24', 'Europe/Paris')).toEqual([
       '2026-10-24T00:30:00.000Z',
       '2026-10-25T00:30:00.000Z',
@@ -54,7 +54,7 @@ describe('listOccurrences', () => {
     ]);
   });
 
-  it.each(['2027-01-03', '2027-06-06'])('keeps the weekday of %s', (recurrenceStartDay) => {
+  test.each(['2027-01-03', '2027-06-06'])('keeps the weekday of %s', (recurrenceStartDay) => {
     const occurrences = listOccurrences(
       { time: '09:00', frequency: 'weekly', recurrenceStartDay },
       { fromDay: '2027-01-26', count: 2, timeZone: 'Europe/Paris' },
@@ -64,26 +64,26 @@ describe('listOccurrences', () => {
 });
 
 describe('applySettingChange', () => {
-  it('starts tomorrow when enabled at 10:00 for 09:00', () => {
+  test('starts tomorrow when enabled at 10:00 for 09:00', () => {
     const disabledSetting = { ...WEEKLY_SETTING, enabled: false };
     expect(applySettingChange(disabledSetting, { enabled: true }, TEN_O_CLOCK)).toMatchObject({
       recurrenceStartDay: '2027-01-27',
     });
   });
 
-  it('restarts when the frequency changes', () => {
+  test('restarts when the frequency changes', () => {
     expect(
       applySettingChange(WEEKLY_SETTING, { frequency: 'every2days' }, TEN_O_CLOCK),
     ).toMatchObject({ recurrenceStartDay: '2027-01-27' });
   });
 
-  it('does not restart when the same frequency is chosen again', () => {
+  test('does not restart when the same frequency is chosen again', () => {
     expect(applySettingChange(WEEKLY_SETTING, { frequency: 'weekly' }, TEN_O_CLOCK)).toEqual(
       WEEKLY_SETTING,
     );
   });
 
-  it('keeps the frequency and the days when the time changes', () => {
+  test('keeps the frequency and the days when the time changes', () => {
     expect(applySettingChange(WEEKLY_SETTING, { time: '15:00' }, TEN_O_CLOCK)).toEqual({
       ...WEEKLY_SETTING,
       time: '15:00',

@@ -62,7 +62,7 @@ describe('the pending set', () => {
     createSetting('encouragement', { time: '09:00' }),
   ];
 
-  it('shares 30 notifications between three daily families', () => {
+  test('shares 30 notifications between three daily families', () => {
     const families = planFor(dailySettings).map(({ family }) => family);
     expect(families).toHaveLength(30);
     expect(families.filter((family) => family === 'setup')).toHaveLength(3);
@@ -70,21 +70,21 @@ describe('the pending set', () => {
     expect(families.filter((family) => family === 'encouragement')).toHaveLength(13);
   });
 
-  it('is empty with "All off"', () => {
+  test('is empty with "All off"', () => {
     expect(planFor(dailySettings, { areNotificationsOff: true })).toEqual([]);
   });
 
-  it('has nothing from a disabled family', () => {
+  test('has nothing from a disabled family', () => {
     expect(planFor([createSetting('feedback', { enabled: false })])).toEqual([]);
   });
 
-  it('keeps the days of "every 2 days" when planned a day later', () => {
+  test('keeps the days of "every 2 days" when planned a day later', () => {
     const setting = createSetting('encouragement', { frequency: 'every2days' });
     const days = listDeliveryDays(setting, { now: Date.parse('2027-01-27T10:00:00+01:00') });
     expect(days.slice(0, 2)).toEqual(['2027-01-28', '2027-01-30']);
   });
 
-  it('delivers at 15:00 in the current time zone', () => {
+  test('delivers at 15:00 in the current time zone', () => {
     const [first] = planFor([createSetting('feedback')], { timeZone: 'America/Toronto' });
     expect(first?.deliverAt).toBe(Date.parse('2027-01-26T15:00:00-05:00'));
   });
@@ -93,26 +93,26 @@ describe('the pending set', () => {
 describe('setup reminders', () => {
   const setting = createSetting('setup', { frequency: 'weekly' });
 
-  it('start on the day that the plan ends', () => {
+  test('start on the day that the plan ends', () => {
     expect(listDeliveryDays(setting)).toEqual(['2027-02-26', '2027-03-05', '2027-03-12']);
   });
 
-  it('move with a pause of the plan', () => {
+  test('move with a pause of the plan', () => {
     const pauses = [{ startDay: '2027-01-20', dayCount: 7 }];
     expect(listDeliveryDays(setting, { pauses })[0]).toBe('2027-03-05');
   });
 
-  it('start on the day of enabling when the plan has already ended', () => {
+  test('start on the day of enabling when the plan has already ended', () => {
     const plans = [{ ...PLAN, lengthDays: 14 }];
     expect(listDeliveryDays(setting, { plans })[0]).toBe('2027-01-26');
   });
 
-  it('stop once the user keeps the target', () => {
+  test('stop once the user keeps the target', () => {
     const plans = [{ ...PLAN, lengthDays: 14, isTargetKept: true }];
     expect(listDeliveryDays(setting, { plans })).toEqual([]);
   });
 
-  it('come tomorrow after "Remind me later"', () => {
+  test('are delivered tomorrow after "Remind me later"', () => {
     expect(planOnboardingReminder({ now: NOW, timeZone: 'Europe/Paris' })).toMatchObject({
       reason: 'onboardingUnfinished',
       deliverAt: Date.parse('2027-01-27T10:00:00+01:00'),
@@ -123,14 +123,14 @@ describe('setup reminders', () => {
 describe('feedback', () => {
   const settings = [createSetting('feedback')];
 
-  it('counts the cravings of the seven days that end on the delivery day', () => {
+  test('counts the cravings of the seven days that end on the delivery day', () => {
     const dayCounts = [createCounts('2027-01-20', 0, 2), createCounts('2027-01-26', 0, 1)];
     expect(planFor(settings, { dayCounts }).slice(0, 8)).toMatchObject(
       [3, 1, 1, 1, 1, 1, 1, 0].map((resistedCount) => ({ resistedCount })),
     );
   });
 
-  it('counts a day within quota only when it is logged and over by the delivery', () => {
+  test('counts a day within quota only when it is logged and over by the delivery', () => {
     const dayCounts = [
       createCounts('2027-01-24', 5),
       createCounts('2027-01-25', 19),
@@ -144,13 +144,13 @@ describe('feedback', () => {
 });
 
 describe('encouragement', () => {
-  it('keeps the message of a day across reschedules', () => {
+  test('keeps the message of a day across reschedules', () => {
     const settings = [createSetting('encouragement')];
     const dayLater = { now: Date.parse('2027-01-27T10:00:00+01:00') };
     expect(planFor(settings, dayLater)[0]).toEqual(planFor(settings)[1]);
   });
 
-  it.each(['daily', 'every2days', 'weekly'] as const)(
+  test.each(['daily', 'every2days', 'weekly'] as const)(
     'has consecutive sequence numbers at frequency %s',
     (frequency) => {
       const sequenceNumbers = planFor([createSetting('encouragement', { frequency })]).flatMap(

@@ -9,7 +9,7 @@ function translateFeedback(language: Language, count: number) {
   );
 }
 
-it.each([
+test.each([
   ['en', 1, '1 craving resisted this week', 'You kept to your goal on 1 day in the past week.'],
   ['en', 3, '3 cravings resisted this week', 'You kept to your goal on 3 days in the past week.'],
   ['fr', 1, '1 envie surmontée cette semaine', 'Objectif tenu 1 jour'],
@@ -21,20 +21,20 @@ it.each([
   });
 });
 
-it('uses neutral lines for counts of zero', () => {
+test('uses neutral lines for counts of zero', () => {
   expect(translateFeedback('en', 0)).toEqual({
     title: 'Your week at a glance',
     body: 'Take a moment to look back on the last seven days.',
   });
 });
 
-it('treats zero as singular in French', () => {
+test('treats zero as singular in French', () => {
   expect(createI18n('fr').t('notifications.messages.feedback.resisted', { count: 0 })).toBe(
     '0 envie surmontée cette semaine',
   );
 });
 
-it.each(['en', 'fr'] as const)('has 30 distinct consecutive encouragements in %s', (language) => {
+test.each(['en', 'fr'] as const)('has 30 distinct consecutive encouragements in %s', (language) => {
   const { t } = createI18n(language);
   const bodies = Array.from(
     { length: 30 },
@@ -44,7 +44,7 @@ it.each(['en', 'fr'] as const)('has 30 distinct consecutive encouragements in %s
   expect(new Set(bodies).size).toBe(30);
 });
 
-it.each(['en', 'fr'] as const)('never mentions smoking on the lock screen in %s', (language) => {
+test.each(['en', 'fr'] as const)('never mentions smoking on the lock screen in %s', (language) => {
   const messages = createI18n(language).t('notifications.messages', { returnObjects: true });
   expect(JSON.stringify(messages)).not.toMatch(/smok|cigarette|\bfum|tabac|tobacco/i);
 });

@@ -45,7 +45,7 @@ describe('backfillDay', () => {
     expect(await readEntries()).toMatchObject({ cigarettes: [], smokeFreeDays: [dayKey] });
   });
 
-  test('with a count removes the smoke-free mark, which Undo restores', async () => {
+  test('with a count removes the smoke-free row, which Undo restores', async () => {
     const { store, readEntries } = await createStore({ smokeFreeDays: [dayKey] });
 
     const { undo } = await backfillDay(store, { dayKey, count: 1, triggerIds: [] });
@@ -55,7 +55,7 @@ describe('backfillDay', () => {
     expect(await readEntries()).toEqual({ cigarettes: [], cravings: [], smokeFreeDays: [dayKey] });
   });
 
-  test.each([0, 100])('with %i is undone down to triggers and craving links', async (count) => {
+  test.each([0, 100])('with %i is undone with its triggers and craving links', async (count) => {
     const { store, readEntries } = await createStore();
     const { undo } = await backfillDay(store, { dayKey, count, triggerIds: [] });
 
@@ -149,7 +149,7 @@ describe('updateCigarette with a new time', () => {
     expect((await readEntries()).cigarettes[99]).toMatchObject({ smokedAt });
   });
 
-  test('removes the destination day’s smoke-free mark and keeps the craving link', async () => {
+  test('removes the destination day’s smoke-free row and keeps the craving link', async () => {
     const { store, readEntries } = await createStore({
       ...linkedRows,
       smokeFreeDays: ['2026-03-08'],

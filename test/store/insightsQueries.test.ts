@@ -76,7 +76,7 @@ test('the triggers of an hour come from the last 30 days', async () => {
   });
 });
 
-test('the calendar reaches back to an entry before the first plan', async () => {
+test('the calendar range includes an entry before the first plan', async () => {
   const { monthRange } = await loadView(buildDays('2024-11-20', '2024-11-20'), loadCalendarPage);
 
   expect(monthRange).toEqual({ startDay: '2024-11-01', endDay: '2026-03-01' });

@@ -1,4 +1,5 @@
 /** The content of a backup: everything that the user entered, and nothing tied to one device. */
+import { getCoveringRange } from '../calendar';
 import type {
   AppSettings,
   DayRange,
@@ -45,12 +46,10 @@ export function createBackup(state: StoredState, entries: EntrySet, createdAt: n
 export function summarizeBackup(backup: Backup): BackupSummary {
   const { createdAt, cigarettes, cravings, smokeFreeDays } = backup;
   const entryDays = [...cigarettes, ...cravings].map(({ dayKey }) => dayKey);
-  const loggedDays = [...new Set([...entryDays, ...smokeFreeDays])].sort();
-  const startDay = loggedDays[0];
-  const endDay = loggedDays.at(-1);
+  const loggedDays = [...new Set([...entryDays, ...smokeFreeDays])];
   return {
     createdAt,
-    loggedRange: startDay && endDay ? { startDay, endDay } : null,
+    loggedRange: getCoveringRange(loggedDays),
     loggedDayCount: loggedDays.length,
     cigaretteCount: cigarettes.length,
     cravingCount: cravings.length,

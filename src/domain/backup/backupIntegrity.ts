@@ -4,6 +4,7 @@
  */
 import { MAX_ACTIVE_CUSTOM_TRIGGERS } from '../limits';
 import { BUILT_IN_TRIGGER_KEYS } from '../model';
+import { countActiveCustomTriggers } from '../triggers';
 import type { Backup } from './Backup';
 
 /** Returns the path of the first value that breaks the rule. */
@@ -54,12 +55,9 @@ const findUnchainedPlan: IntegrityRule = ({ plans }) =>
 
 const findInvalidTriggerList: IntegrityRule = ({ triggers }) => {
   const builtInCount = triggers.filter(({ builtIn }) => builtIn).length;
-  const activeCustomCount = triggers.filter(
-    ({ builtIn, archived }) => !builtIn && !archived,
-  ).length;
   const isValid =
     builtInCount === BUILT_IN_TRIGGER_KEYS.length &&
-    activeCustomCount <= MAX_ACTIVE_CUSTOM_TRIGGERS;
+    countActiveCustomTriggers(triggers) <= MAX_ACTIVE_CUSTOM_TRIGGERS;
   return isValid ? undefined : 'triggers';
 };
 

@@ -1,5 +1,6 @@
 /** Refuses a count column whose numbers could mean two things, or add up to too many entries. */
 import { MAX_CIGARETTES_PER_DAY } from '../limits';
+import { Tally } from '../Tally';
 import { HistoryFileError } from './HistoryFileError';
 import { assertRowLimit, type CigaretteRecord, type HistoryRecord } from './historyRows';
 
@@ -18,11 +19,10 @@ function assertOneTotalPerDay(totals: CigaretteRecord[]): void {
 
 /** True when the counts are 1, 2, 3… within each group of records. */
 function isNumbering(records: CigaretteRecord[], getGroup: (record: CigaretteRecord) => string) {
-  const lastCountByGroup = new Map<string, number>();
+  const recordCountByGroup = new Tally<string>();
   return records.every((record) => {
-    const expectedCount = (lastCountByGroup.get(getGroup(record)) ?? 0) + 1;
-    lastCountByGroup.set(getGroup(record), expectedCount);
-    return record.count === expectedCount;
+    recordCountByGroup.addCount(getGroup(record));
+    return record.count === recordCountByGroup.getCount(getGroup(record));
   });
 }
 

@@ -1,6 +1,6 @@
 /** Reads a date, with an optional time, in the spellings of English, French and spreadsheets. */
 import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
-import { addDays, isDayKey } from '../calendar';
+import { addDays, isDayKey, UNIX_EPOCH_DAY } from '../calendar';
 import { isInRange, type IntegerRange } from '../limits';
 import type { DayKey } from '../model';
 import { foldText, memoizeByText } from './cellText';
@@ -20,7 +20,6 @@ export interface ParsedDate extends DayReadings {
 
 /** An earlier year is a typing error or a placeholder, such as 1899 or 1970. */
 const YEAR_RANGE: IntegerRange = { min: 2000, max: 2999 };
-const UNIX_EPOCH_DAY = '1970-01-01';
 const SPREADSHEET_EPOCH_DAY = '1899-12-30';
 
 const MONTH_NAMES = [
@@ -93,7 +92,7 @@ function parseDay(text: string): Omit<ParsedDate, 'time'> {
   };
 }
 
-function offsetEpochDay(epochDay: DayKey, dayCount: number): DayReadings {
+function readEpochDayCount(epochDay: DayKey, dayCount: number): DayReadings {
   const dayKey = addDays(epochDay, dayCount);
   return createFixedReadings(isInRange(parseInt(dayKey, 10), YEAR_RANGE) ? dayKey : null);
 }
@@ -104,12 +103,15 @@ function parseNumericDate(text: string): ParsedDate | null {
   if (epochSeconds) {
     const timestamp = Number(epochSeconds) * millisecondsInSecond;
     const time = { timeOfDayMs: timestamp % millisecondsInDay, utcOffsetMs: 0 };
-    return { ...offsetEpochDay(UNIX_EPOCH_DAY, Math.floor(timestamp / millisecondsInDay)), time };
+    return {
+      ...readEpochDayCount(UNIX_EPOCH_DAY, Math.floor(timestamp / millisecondsInDay)),
+      time,
+    };
   }
   const [, serialDays, decimals] = SERIAL_PATTERN.exec(text) ?? [];
   if (serialDays) {
     const time = decimals ? convertDayFraction(Number(`0.${decimals}`)) : null;
-    return { ...offsetEpochDay(SPREADSHEET_EPOCH_DAY, Number(serialDays)), time };
+    return { ...readEpochDayCount(SPREADSHEET_EPOCH_DAY, Number(serialDays)), time };
   }
   return null;
 }

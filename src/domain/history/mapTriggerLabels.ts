@@ -1,5 +1,6 @@
 /** Maps the trigger labels of a file to stored triggers, and creates the missing ones. */
 import { BUILT_IN_TRIGGER_KEYS, type BuiltInTriggerKey, type Trigger } from '../model';
+import { Tally } from '../Tally';
 import { normalizeText } from '../text';
 import {
   findTriggerByLabel,
@@ -8,7 +9,6 @@ import {
   type LabeledTrigger,
 } from '../triggers';
 import { foldWords } from './cellText';
-import { Tally } from './Tally';
 
 /** A file can be in either language, whatever the app's. The names are in `foldWords` form. */
 const BUILT_IN_NAMES: Record<BuiltInTriggerKey, string[]> = {
@@ -29,9 +29,7 @@ function findBuiltInKey(label: string): BuiltInTriggerKey | undefined {
 
 /** The distinct labels, most frequent first. */
 function rankLabels(labels: string[]): string[] {
-  const countByLabel = new Tally<string>();
-  labels.forEach((label) => countByLabel.addCount(label));
-  return countByLabel
+  return new Tally(labels)
     .listCounts()
     .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
     .map(([label]) => label);

@@ -1,11 +1,11 @@
 /** Computes the rows that an import adds. The preview and the write use the same plan. */
-import { getTimestamp, NOON_MINUTE_OF_DAY } from '../calendar';
+import { getTimestamp, NOON_MINUTE_OF_DAY, type ZonedNow } from '../calendar';
 import type { Cigarette, Craving, EntrySet, Trigger } from '../model';
 import type { LabeledTrigger } from '../triggers';
 import type { CigaretteRecord } from './historyRows';
 import { mapTriggerLabels } from './mapTriggerLabels';
 import type { ParsedHistory } from './parseHistoryFile';
-import { selectNewRecords, type ImportClock } from './selectNewRecords';
+import { selectNewRecords } from './selectNewRecords';
 
 export const SKIP_REASONS = [
   'alreadyPresent',
@@ -15,7 +15,7 @@ export const SKIP_REASONS = [
   'ignored',
 ] as const;
 
-interface ImportContext extends ImportClock {
+interface ImportContext extends ZonedNow {
   /** Must include every entry of the days that the file covers. */
   storedEntries: EntrySet;
   triggers: Trigger[];

@@ -1,15 +1,10 @@
 /** Decides which records of a file are added to the log, and why the others are skipped. */
 import { millisecondsInSecond } from 'date-fns/constants';
-import { getDayKey } from '../calendar';
+import { getDayKey, type ZonedNow } from '../calendar';
 import { MAX_CIGARETTES_PER_DAY } from '../limits';
 import type { DayKey, EntrySet } from '../model';
+import { Tally } from '../Tally';
 import type { CigaretteRecord, HistoryRecord } from './historyRows';
-import { Tally } from './Tally';
-
-export interface ImportClock {
-  now: number;
-  timeZone: string;
-}
 
 type SkipReason = 'future' | 'overLimit' | 'alreadyPresent';
 
@@ -43,7 +38,7 @@ function indexStoredEntries({ cigarettes, cravings }: EntrySet) {
 export function selectNewRecords(
   records: HistoryRecord[],
   storedEntries: EntrySet,
-  { now, timeZone }: ImportClock,
+  { now, timeZone }: ZonedNow,
 ) {
   const todayKey = getDayKey(now, timeZone);
   const { countByDay, backfilledCountByDay, countByInstant } = indexStoredEntries(storedEntries);

@@ -1,6 +1,7 @@
 /** The figures that the preview of an import shows. */
+import { getCoveringRange } from '../calendar';
 import type { DayKey, DayRange, EntrySet } from '../model';
-import { Tally } from './Tally';
+import { Tally } from '../Tally';
 
 export interface ImportSummary {
   cigaretteCount: number;
@@ -12,17 +13,8 @@ export interface ImportSummary {
   dailyCounts: [DayKey, number][];
 }
 
-/** Null when `dayKeys` is empty. */
-export function getCoveringRange(dayKeys: DayKey[]): DayRange | null {
-  const sortedDays = [...new Set(dayKeys)].sort();
-  const [startDay] = sortedDays;
-  const endDay = sortedDays.at(-1);
-  return startDay && endDay ? { startDay, endDay } : null;
-}
-
 export function summarizeImport({ cigarettes, cravings, smokeFreeDays }: EntrySet): ImportSummary {
-  const countByDay = new Tally<DayKey>();
-  cigarettes.forEach(({ dayKey }) => countByDay.addCount(dayKey));
+  const countByDay = new Tally(cigarettes.map(({ dayKey }) => dayKey));
   smokeFreeDays.forEach((dayKey) => countByDay.addCount(dayKey, 0));
   const dailyCounts = countByDay.listCounts().sort(([left], [right]) => (left < right ? -1 : 1));
   return {

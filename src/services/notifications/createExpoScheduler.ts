@@ -10,7 +10,7 @@ import type { ChannelNames, PendingNotification, Scheduler, TapListener } from '
 const payloadSchema = z.object({ family: z.enum(NOTIFICATION_FAMILIES), deliverAt: z.number() });
 
 /** Android can report `granted: true` while the app's notifications are off; `status` is exact. */
-function toPermission(response: Notifications.PermissionResponse): NotificationPermission {
+function convertPermission(response: Notifications.PermissionResponse): NotificationPermission {
   return {
     isGranted: response.status === Notifications.PermissionStatus.GRANTED,
     canAskAgain: response.canAskAgain,
@@ -75,9 +75,9 @@ export function createExpoScheduler(): Scheduler {
   }
 
   return {
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () =>
-      toPermission(
+      convertPermission(
         await Notifications.requestPermissionsAsync({
           ios: { allowAlert: true, allowSound: true },
         }),

@@ -81,13 +81,13 @@ async function expandEntryChange(
 }
 
 async function assertDailyLimit(database: SqlDatabase, dayKeys: DayKey[]): Promise<void> {
-  const [fullDay] = await database.selectRows<{ dayKey: DayKey; count: number }>(
+  const [excessDay] = await database.selectRows<{ dayKey: DayKey; count: number }>(
     `SELECT dayKey, count(*) AS count FROM cigarettes
      WHERE dayKey IN (SELECT value FROM json_each(?)) GROUP BY dayKey HAVING count > ?`,
     [JSON.stringify(dayKeys), MAX_CIGARETTES_PER_DAY],
   );
-  if (fullDay) {
-    const message = `Day ${fullDay.dayKey} would have ${fullDay.count} cigarettes`;
+  if (excessDay) {
+    const message = `Day ${excessDay.dayKey} would have ${excessDay.count} cigarettes`;
     throw new RuleError('dailyLimit', `${message}; the limit is ${MAX_CIGARETTES_PER_DAY}`);
   }
 }

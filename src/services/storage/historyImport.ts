@@ -1,15 +1,13 @@
 /** Plans and writes a history import against the stored log. */
-import { ALL_DAYS } from '../../domain/calendar';
+import { ALL_DAYS, getCoveringRange, type ZonedNow } from '../../domain/calendar';
 import { invertEntryChange, type EntryChange } from '../../domain/entryChange';
 import { convertHistoryZone, type ParsedHistory } from '../../domain/history/parseHistoryFile';
 import { planImport, type ImportPlan } from '../../domain/history/planImport';
-import type { ImportClock } from '../../domain/history/selectNewRecords';
-import { getCoveringRange } from '../../domain/history/summarizeImport';
 import { selectEntries } from './entryQueries';
 import { applyEntryChange } from './entryWrites';
 import type { SqlDatabase } from './SqlDatabase';
 import { createIdGenerator, insertRows } from './statements';
-import { selectStoredState } from './storedState';
+import { selectTriggers } from './storedState';
 
 interface InsertedHistory {
   plan: ImportPlan;
@@ -20,23 +18,23 @@ interface InsertedHistory {
 export async function selectImportPlan(
   database: SqlDatabase,
   parsedHistory: ParsedHistory,
-  clock: ImportClock,
+  zonedNow: ZonedNow,
 ): Promise<ImportPlan> {
-  const history = convertHistoryZone(parsedHistory, clock.timeZone);
+  const history = convertHistoryZone(parsedHistory, zonedNow.timeZone);
   const range = getCoveringRange(history.records.map(({ dayKey }) => dayKey));
   const storedEntries = await selectEntries(database, range ?? ALL_DAYS);
-  const { triggers } = await selectStoredState(database);
+  const triggers = await selectTriggers(database);
   const generateId = await createIdGenerator(database);
-  return planImport(history, { ...clock, storedEntries, triggers, generateId });
+  return planImport(history, { ...zonedNow, storedEntries, triggers, generateId });
 }
 
 /** Call inside a transaction. Plans again, because the log may have changed since the preview. */
 export async function insertHistory(
   database: SqlDatabase,
   history: ParsedHistory,
-  clock: ImportClock,
+  zonedNow: ZonedNow,
 ): Promise<InsertedHistory> {
-  const plan = await selectImportPlan(database, history, clock);
+  const plan = await selectImportPlan(database, history, zonedNow);
   await insertRows(database, 'triggers', plan.newTriggers);
   return { plan, change: await applyEntryChange(database, { added: plan.added }) };
 }

@@ -26,7 +26,7 @@ type TriggerRow = { id: string; archived: number; copingPlan: string | null } & 
   { labelKey: BuiltInTriggerKey; customLabel: null } | { labelKey: null; customLabel: string }
 );
 
-async function selectTriggers(database: SqlDatabase): Promise<Trigger[]> {
+export async function selectTriggers(database: SqlDatabase): Promise<Trigger[]> {
   const rows = await database.selectRows<TriggerRow>('SELECT * FROM triggers ORDER BY rowid');
   return rows.map((row) => {
     const commonFields = { id: row.id, archived: row.archived === 1, copingPlan: row.copingPlan };
@@ -34,6 +34,10 @@ async function selectTriggers(database: SqlDatabase): Promise<Trigger[]> {
       ? { ...commonFields, builtIn: false, customLabel: row.customLabel }
       : { ...commonFields, builtIn: true, labelKey: row.labelKey };
   });
+}
+
+export function selectReasons(database: SqlDatabase): Promise<Reason[]> {
+  return database.selectRows<Reason>('SELECT * FROM reasons ORDER BY rowid');
 }
 
 async function selectPlans(database: SqlDatabase): Promise<Plan[]> {
@@ -77,7 +81,7 @@ export async function selectStoredState(database: SqlDatabase): Promise<StoredSt
       'SELECT * FROM savingsPeriods ORDER BY startDay',
     ),
     triggers: await selectTriggers(database),
-    reasons: await database.selectRows<Reason>('SELECT * FROM reasons ORDER BY rowid'),
+    reasons: await selectReasons(database),
     notificationSettings: await selectNotificationSettings(database),
     acknowledgedMilestoneIds: milestones.map(({ id }) => id),
     settings: await selectSettings(database),

@@ -1,5 +1,5 @@
 /** The view models of Tracking and of day detail. */
-import { ALL_DAYS, getTrailingRange } from '../../domain/calendar';
+import { ALL_DAYS, getSingleDayRange, getTrailingRange } from '../../domain/calendar';
 import { listDayEntries, type DayEntry } from '../../domain/dayEntries';
 import {
   clipRange,
@@ -60,10 +60,10 @@ export async function loadDaySummary(
   context: SummaryContext,
   dayKey: DayKey,
 ): Promise<DaySummary> {
-  const [counts] = await selectDayCounts(database, getTrailingRange(dayKey, 1));
+  const [counts] = await selectDayCounts(database, getSingleDayRange(dayKey));
   return summarizeDay(dayKey, counts, context);
 }
 
 export async function loadDayEntries(database: SqlDatabase, dayKey: DayKey): Promise<DayEntry[]> {
-  return listDayEntries(dayKey, await selectEntries(database, getTrailingRange(dayKey, 1)));
+  return listDayEntries(dayKey, await selectEntries(database, getSingleDayRange(dayKey)));
 }

@@ -2,6 +2,11 @@
 export class Tally<Key> {
   private readonly counts = new Map<Key, number>();
 
+  /** Counts each occurrence in `keys`. */
+  constructor(keys: Key[] = []) {
+    keys.forEach((key) => this.addCount(key));
+  }
+
   getCount(key: Key): number {
     return this.counts.get(key) ?? 0;
   }
