@@ -18,10 +18,14 @@ export interface AmbiguousDate extends Record<DateOrder, DayKey> {
 
 /** Years vary less than days do, so `26-03-01, 26-03-02` probably starts with the year. */
 function assertYearIsLast(rows: DatedRow[]): void {
-  const shortYearRows = rows.filter(({ date }) => date.yearCandidates);
-  const countDistinct = (index: 0 | 1) =>
-    new Set(shortYearRows.map(({ date }) => date.yearCandidates?.[index])).size;
-  if (countDistinct(1) > countDistinct(0)) {
+  const shortYearRows = rows.filter(
+    ({ date }) => date.yearCandidates && (date.dayFirst ?? date.monthFirst),
+  );
+  const computeSpread = (index: 0 | 1) => {
+    const years = new Set(shortYearRows.flatMap(({ date }) => date.yearCandidates?.[index] ?? []));
+    return Math.max(...years) - Math.min(...years);
+  };
+  if (shortYearRows.length > 0 && computeSpread(1) > computeSpread(0)) {
     throw new HistoryFileError('ambiguousYear', { value: shortYearRows[0]?.dateText });
   }
 }

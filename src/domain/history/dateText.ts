@@ -15,7 +15,7 @@ type DayReadings = Record<DateOrder, DayKey | null>;
 export interface ParsedDate extends DayReadings {
   time: ParsedTime | null;
   /** The first and last numbers of a date such as `01/03/26`: either could be the year. */
-  yearCandidates?: [first: string, last: string];
+  yearCandidates?: [first: number, last: number];
 }
 
 /** An earlier year is a typing error or a placeholder, such as 1899 or 1970. */
@@ -77,7 +77,8 @@ function parseDay(text: string): Omit<ParsedDate, 'time'> {
   }
   const [firstMonth, secondMonth] = [findMonth(first), findMonth(second)];
   if (firstMonth) {
-    return createFixedReadings(createDayKey(last, firstMonth, second));
+    // A shorter number could end a range of days, as in `March 8-14`.
+    return createFixedReadings(last.length === 4 ? createDayKey(last, firstMonth, second) : null);
   }
   if (first.length === 4) {
     return createFixedReadings(createDayKey(first, secondMonth ?? second, last));
@@ -88,7 +89,7 @@ function parseDay(text: string): Omit<ParsedDate, 'time'> {
   return {
     dayFirst: createDayKey(last, second, first),
     monthFirst: createDayKey(last, first, second),
-    yearCandidates: last.length === 2 ? [first, last] : undefined,
+    yearCandidates: last.length === 2 ? [Number(first), Number(last)] : undefined,
   };
 }
 

@@ -45,7 +45,7 @@ describe('date spellings', () => {
     },
   );
 
-  test.each(['mar. 04/03', '4 mars 10.15', 'Mar 4 10.15'])(
+  test.each(['mar. 04/03', '4 mars 10.15', 'Mar 4 10.15', 'March 8-14'])(
     'does not read the last number of %s as a year',
     (value) => {
       const { unreadableRows } = parseText(`Date;Cigarettes\n2025-01-01;1\n${value};7`);
@@ -140,6 +140,15 @@ describe('day and month order', () => {
       code: 'ambiguousYear',
       value: '25-03-04',
     });
+  });
+
+  test('refuses two-digit years that seem to come first across a new year', () => {
+    expect(getRefusal('Date,Cigarettes\n25-12-31,7\n26-01-01,1')?.code).toBe('ambiguousYear');
+  });
+
+  test('reads two-digit years that come last across a new year', () => {
+    const text = 'Date,Cigarettes\n31-12-25,7\n01-01-26,1';
+    expect(getDailyCounts(text)).toEqual({ '2025-12-31': 7, '2026-01-01': 1 });
   });
 
   test.each([

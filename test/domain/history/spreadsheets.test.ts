@@ -32,6 +32,11 @@ describe('a sheet with one row per day', () => {
     },
   );
 
+  test('an unquoted decimal comma before a note is unreadable', () => {
+    const history = parseText('date,cigarettes,note\n2025-05-12,9,ok\n2025-05-13,2,5,ok');
+    expect(history.unreadableRows).toMatchObject([{ rowNumber: 3 }]);
+  });
+
   test('a blank count leaves the day unlogged, and zero makes it smoke-free', () => {
     const plan = planText('date,cigarettes\n2025-05-12,\n2025-05-13,0');
     expect(plan.added.smokeFreeDays).toEqual(['2025-05-13']);
@@ -63,6 +68,14 @@ describe('a sheet with one row per cigarette', () => {
     const { unreadableRows } = parseText('Date,Time\n2025-05-12,8:00\n2025-05-13,');
     expect(unreadableRows).toEqual([{ rowNumber: 3, value: '2025-05-13' }]);
   });
+
+  test.each(['Date,Time', 'Date,Time,,'])(
+    'a row of several times under %s is unreadable',
+    (header) => {
+      const history = parseText(`${header}\n2025-05-12,8:00\n2025-05-13,9:00,10:00,11:00`);
+      expect(history.unreadableRows).toMatchObject([{ rowNumber: 3 }]);
+    },
+  );
 
   test('a type column does not hide the unused columns', () => {
     const text = 'Date,Time,Type,Sticks\n2025-05-12,8:00,Cigarette,3';

@@ -20,6 +20,21 @@ function assertOnlyCigarettes({ headers, rows }: CsvTable, hasCounts: boolean): 
   }
 }
 
+/** An unquoted decimal comma, as in `2026-03-01,2,5`, pushes a cell past the last column. */
+function hasSplitNumber(row: CsvRow, headers: string[], countIndex: number | undefined): boolean {
+  const overflowCell = getCell(row, headers.length);
+  const cellAfterCount = countIndex === undefined ? '' : getCell(row, countIndex + 1);
+  return overflowCell !== '' && [overflowCell, cellAfterCount].some((cell) => /^\d+$/.test(cell));
+}
+
+/** A row that lists the times of a day in unnamed columns is more than one cigarette. */
+function hasExtraTime(row: CsvRow, headers: string[], timeIndex: number | undefined): boolean {
+  return (
+    timeIndex !== undefined &&
+    row.cells.some((cell, index) => !headers[index] && /^\d{1,2} ?[:h]/.test(cell))
+  );
+}
+
 export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
   const dateIndex = findColumnIndex(headers, 'date');
   const timeIndex = findColumnIndex(headers, 'time');
@@ -35,9 +50,7 @@ export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
     if (isSummary || countText === '') {
       return { kind: 'ignored' };
     }
-    // An unquoted decimal comma, as in `2026-03-01,2,5`, pushes digits past the last column.
-    const overflowCell = getCell(row, headers.length);
-    if (/^\d+$/.test(overflowCell)) {
+    if (hasSplitNumber(row, headers, countIndex) || hasExtraTime(row, headers, timeIndex)) {
       return { kind: 'unreadable', value: row.cells.join() };
     }
     const count = parseCount(countText);
