@@ -1,13 +1,19 @@
-import { useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useRef } from 'react';
 import { handleActionError } from '../store/toastActions';
 import { useAppStore } from './useAppStore';
 
 /** The handler of a control. A rejection stops it there, so a form stays open after a failed write. */
 export type ActionHandler = () => unknown;
 
-/** Returns a runner that ignores calls while an action is running and shows its error as a toast. */
+/**
+ * Returns a runner that shows the error of an action as a toast. It ignores calls while an action
+ * is running, and while its route is unfocused: a route stays touchable during a transition.
+ */
 export function useGuardedAction(): (action: ActionHandler) => void {
   const store = useAppStore();
+  // Undefined outside the navigator, as in the toast.
+  const navigation = use(NavigationContext);
   const isRunningRef = useRef(false);
 
   async function runAction(action: ActionHandler): Promise<void> {
@@ -22,7 +28,7 @@ export function useGuardedAction(): (action: ActionHandler) => void {
   }
 
   return (action) => {
-    if (!isRunningRef.current) {
+    if (!isRunningRef.current && navigation?.isFocused() !== false) {
       void runAction(action);
     }
   };

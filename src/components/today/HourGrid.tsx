@@ -4,6 +4,7 @@ import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import type { HourOption } from '../../domain/backdateHours';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import { PressableControl } from '../common/PressableControl';
@@ -17,6 +18,8 @@ export function HourGrid({ hours, onSelect }: HourGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatters();
+  // One guard for all cells, so that pressing two together logs one cigarette.
+  const runAction = useGuardedAction();
   const cellWidth = useIsLargeText() ? '50%' : '25%';
   return (
     <View style={styles.grid}>
@@ -27,7 +30,7 @@ export function HourGrid({ hours, onSelect }: HourGridProps) {
           <View key={timestamp} style={[styles.cell, { width: occurrence ? '100%' : cellWidth }]}>
             <PressableControl
               accessibilityLabel={label}
-              onPress={() => onSelect(timestamp)}
+              onPress={() => runAction(() => onSelect(timestamp))}
               style={styles.hour}
             >
               <AppText preset="label" isCentered>

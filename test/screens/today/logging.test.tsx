@@ -44,6 +44,18 @@ describe('+1', () => {
     expect((await readEntries()).cigarettes).toHaveLength(1);
   });
 
+  test('ignores a second tap while the Trigger sheet slides in', async () => {
+    const { readEntries } = await renderApp({ reduceMotion: false });
+    const button = screen.getByRole('button', { name: LOG_BUTTON });
+
+    fireEvent.press(button);
+    await advanceTime(100);
+    fireEvent.press(button);
+    await advanceTime(0);
+
+    expect((await readEntries()).cigarettes).toHaveLength(1);
+  });
+
   test('is still counted after a restart', async () => {
     await restartApp(await openTriggerSheet());
     expect(screen.getByLabelText('1 of 20 today')).toBeOnTheScreen();
@@ -184,6 +196,21 @@ describe('the hour picker', () => {
     await pressControl('radio', 'Yesterday');
     await pressButton('23:00');
     expect((await readEntries()).cigarettes).toMatchObject([{ dayKey: '2026-03-09' }]);
+  });
+
+  test.each([0, 100])('logs once for two hours pressed %i ms apart', async (intervalMs) => {
+    const { readEntries } = await renderApp({ reduceMotion: false });
+    await pressButton('Forgot one?');
+    const secondCell = screen.getByRole('button', { name: '10:00' });
+
+    fireEvent.press(screen.getByRole('button', { name: '09:00' }));
+    if (intervalMs > 0) {
+      await advanceTime(intervalMs);
+    }
+    fireEvent.press(secondCell);
+    await advanceTime(0);
+
+    expect((await readEntries()).cigarettes).toHaveLength(1);
   });
 
   test('is replaced by the Trigger sheet', async () => {
