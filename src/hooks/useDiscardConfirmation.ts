@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { isCloseAction } from './useCloseScreen';
 
-interface FormStatus {
-  state: { isDefaultValue: boolean; isSubmitting: boolean };
-}
-
-/** Asks before the user leaves a changed `form`. Leaving from its `onSubmit` asks nothing. */
-export function useDiscardConfirmation(form: FormStatus): void {
+/** Asks before the user leaves while `hasChanges` returns true. `useCloseScreen` bypasses it. */
+export function useDiscardConfirmation(hasChanges: () => boolean): void {
   const navigation = useNavigation();
+  const hasCurrentChanges = useEffectEvent(hasChanges);
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
         // The screen is not focused when the confirmation sheet removes it.
-        if (navigation.isFocused() && !form.state.isDefaultValue && !form.state.isSubmitting) {
+        if (navigation.isFocused() && !isCloseAction(event.data.action) && hasCurrentChanges()) {
           event.preventDefault();
           navigation.navigate('DiscardChanges');
         }
       }),
-    [navigation, form],
+    [navigation],
   );
 }

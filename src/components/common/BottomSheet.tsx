@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import {
   SPACING_SCALE,
 } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { AppText } from './AppText';
 import { FocusedHeading } from './FocusedHeading';
@@ -28,14 +29,18 @@ interface BottomSheetProps {
   children?: ReactNode;
 }
 
-/** The content of a sheet route. Back, a tap above it or a swipe down on its title closes it. */
+/**
+ * The content of a sheet route. Back, a swipe down on its title or a tap on the backdrop closes it.
+ * While the keyboard is visible, that tap only dismisses the keyboard.
+ */
 export function BottomSheet({ title, subtitle, footer, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const returnDuration = useReduceMotion() ? 0 : 200;
-  const closeSheet = () => navigation.goBack();
+  const runAction = useGuardedAction();
+  const closeSheet = () => runAction(() => navigation.goBack());
 
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -78,7 +83,7 @@ export function BottomSheet({ title, subtitle, footer, children }: BottomSheetPr
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={closeSheet}
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : closeSheet())}
         style={[styles.backdrop, { minHeight: insets.top + MIN_TARGET_SIZE }]}
       />
     </KeyboardAvoidingView>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import type { ZodType } from 'zod/v3';
 import { SPACING_SCALE } from '../../constants/layout';
 import { countCodePoints, normalizeText } from '../../domain/text';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { showToast } from '../../store/toastActions';
 import { ActionButton } from '../common/ActionButton';
@@ -33,7 +33,7 @@ export function SentenceForm(props: SentenceFormProps) {
   const { title, label, placeholder, hint, schema, maxLength, onSave, deleteAction } = props;
   const { t } = useTranslation();
   const store = useAppStore();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [defaultValues] = useState({ text: props.initialText });
   const form = useAppForm({
     defaultValues,
@@ -41,10 +41,10 @@ export function SentenceForm(props: SentenceFormProps) {
     onSubmit: async ({ value }) => {
       await onSave(value.text);
       showToast(store, 'common.saved');
-      navigation.goBack();
+      closeScreen();
     },
   });
-  useDiscardConfirmation(form);
+  useDiscardConfirmation(() => !form.state.isDefaultValue);
 
   return (
     <ScreenFrame
@@ -78,9 +78,7 @@ export function SentenceForm(props: SentenceFormProps) {
           label={deleteAction.label}
           onPress={async () => {
             await deleteAction.onDelete();
-            // A changed form would ask for confirmation before closing.
-            form.reset();
-            navigation.goBack();
+            closeScreen();
           }}
         />
       )}

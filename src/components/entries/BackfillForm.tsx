@@ -45,7 +45,7 @@ export function BackfillForm({ day, range, onDayChange, onSubmit }: BackfillForm
       }
     },
   });
-  useDiscardConfirmation(form);
+  useDiscardConfirmation(() => !form.state.isDefaultValue || selection.hasChanges);
 
   const hint = hasLoggedCount(day)
     ? t('tracking.backfill.loggedCount', { count: day.smokedCount })

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { listTriggerIds, type DayEntryOf } from '../../domain/dayEntries';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { updateGroupTriggers } from '../../store/historyActions';
 import { TriggerPicker } from '../triggers/TriggerPicker';
 import { useTriggerSelection } from '../triggers/useTriggerSelection';
@@ -10,6 +11,7 @@ export function BackfilledGroupSheet({ entry }: { entry: DayEntryOf<'backfilled'
   const { t } = useTranslation();
   const store = useAppStore();
   const selection = useTriggerSelection(listTriggerIds(entry.cigarettes));
+  useDiscardConfirmation(() => selection.hasChanges);
 
   async function saveTriggers() {
     const triggerIds = await selection.resolveIds();

@@ -8,6 +8,7 @@ import {
   type WallClockTime,
 } from '../../domain/dayEntries';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { updateCigarette } from '../../store/loggingActions';
 import { FieldError } from '../common/FieldError';
 import { ListCard } from '../common/ListCard';
@@ -27,6 +28,8 @@ export function CigaretteSheet({ entry }: { entry: DayEntryOf<'cigarette'> }) {
   const selection = useTriggerSelection(cigarette.triggerIds);
   const [time, setTime] = useState(() => getWallClockTime(cigarette, timeZone));
   const [isFutureTime, setIsFutureTime] = useState(false);
+  const smokedAt = getChangedSmokedAt(cigarette, time, timeZone);
+  useDiscardConfirmation(() => smokedAt !== undefined || selection.hasChanges);
 
   function updateTime(fields: Partial<WallClockTime>): void {
     setTime((previousTime) => ({ ...previousTime, ...fields }));
@@ -34,7 +37,6 @@ export function CigaretteSheet({ entry }: { entry: DayEntryOf<'cigarette'> }) {
   }
 
   async function saveCigarette() {
-    const smokedAt = getChangedSmokedAt(cigarette, time, timeZone);
     // Android's time picker has no upper bound.
     if (smokedAt !== undefined && smokedAt > Date.now()) {
       setIsFutureTime(true);

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayEntry } from '../../domain/dayEntries';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import type { CommittedChange } from '../../store/commit';
@@ -24,22 +24,22 @@ interface EntrySheetProps {
 export function EntrySheet({ entry, subtitle, onSave, children }: EntrySheetProps) {
   const { t } = useTranslation();
   const store = useAppStore();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showUndoToast = useUndoToast();
-  // One guard for both buttons, so that pressing the two together writes and goes back once.
+  // One guard for both buttons, so that pressing the two together writes once.
   const runAction = useGuardedAction();
   const { title } = useEntryDescription(entry);
 
   async function deleteEntry(): Promise<void> {
     showUndoToast('tracking.entry.deleted', await deleteDayEntry(store, entry));
-    navigation.goBack();
+    closeScreen();
   }
 
   async function saveEntry(): Promise<void> {
     const committedChange = await onSave?.();
     if (committedChange) {
       showUndoToast('tracking.entry.updated', committedChange);
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -13,6 +13,7 @@ export function useTriggerSelection(initialIds: string[] = []) {
   const [selectedIds, setSelectedIds] = useState(initialIds);
   /** Null while the field is closed. */
   const [draft, setDraft] = useState<{ text: string; error?: TriggerLabelError } | null>(null);
+  const hasDraftText = Boolean(draft?.text.trim());
 
   /** Adds and selects the typed label. Returns the selection, or null after an inline error. */
   async function addDraft(): Promise<string[] | null> {
@@ -33,6 +34,11 @@ export function useTriggerSelection(initialIds: string[] = []) {
     options: triggers.filter(({ id, archived }) => !archived || initialIds.includes(id)),
     selectedIds,
     draft,
+    hasDraftText,
+    hasChanges:
+      hasDraftText ||
+      selectedIds.length !== initialIds.length ||
+      selectedIds.some((id) => !initialIds.includes(id)),
     setDraftText: (text: string) => setDraft({ text }),
     addDraft,
     toggleTrigger: (triggerId: string) =>
@@ -40,6 +46,6 @@ export function useTriggerSelection(initialIds: string[] = []) {
         ids.includes(triggerId) ? ids.filter((id) => id !== triggerId) : [...ids, triggerId],
       ),
     /** Call on Save, so that a label typed but not yet added is kept. Null after an inline error. */
-    resolveIds: async () => (draft?.text.trim() ? addDraft() : selectedIds),
+    resolveIds: async () => (hasDraftText ? addDraft() : selectedIds),
   };
 }

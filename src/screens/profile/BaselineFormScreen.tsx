@@ -13,6 +13,7 @@ import { BASELINE_RANGE } from '../../domain/limits';
 import { getLatestSavingsPeriod } from '../../domain/savings';
 import { baselineEditSchema, type BaselineEditValues } from '../../domain/savingsForms';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { saveBaseline } from '../../store/savingsActions';
@@ -20,6 +21,7 @@ import { saveBaseline } from '../../store/savingsActions';
 export function BaselineFormScreen({ navigation }: RootScreenProps<'BaselineForm'>) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const closeScreen = useCloseScreen();
   const { formatBaseline } = useSavingsLabels();
   const latestPeriod = useAppState(({ savingsPeriods }) => getLatestSavingsPeriod(savingsPeriods));
   const defaultValues: BaselineEditValues = {
@@ -33,13 +35,13 @@ export function BaselineFormScreen({ navigation }: RootScreenProps<'BaselineForm
     onSubmit: async ({ value }) => {
       const { baselinePerDay } = baselineEditSchema.parse(value);
       await saveBaseline(store, value);
-      navigation.goBack();
+      closeScreen();
       if (baselinePerDay !== latestPeriod.baselinePerDay) {
         navigation.navigate('ReplanOffer', { baselinePerDay });
       }
     },
   });
-  useDiscardConfirmation(form);
+  useDiscardConfirmation(() => !form.state.isDefaultValue);
   const values = useSelector(form.store, (state) => state.values);
 
   return (

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/common/ActionButton';
 import { BottomSheet } from '../../components/common/BottomSheet';
-import { ButtonRow } from '../../components/common/ButtonRow';
+import { ConfirmationButtons } from '../../components/common/ConfirmationButtons';
 import { TextField } from '../../components/common/TextField';
 import { isEraseConfirmed } from '../../domain/eraseConfirmation';
 import { useAppStore } from '../../hooks/useAppStore';
-import type { RootScreenProps } from '../../navigation/routeTypes';
 import { eraseAllData } from '../../store/eraseActions';
 
-export function EraseDataScreen({ navigation }: RootScreenProps<'EraseData'>) {
+export function EraseDataScreen() {
   const { t } = useTranslation();
   const store = useAppStore();
   const [draft, setDraft] = useState({ text: '', isRefused: false });
@@ -28,18 +26,11 @@ export function EraseDataScreen({ navigation }: RootScreenProps<'EraseData'>) {
       title={t('profile.erase.question')}
       subtitle={t('profile.erase.body')}
       footer={
-        <ButtonRow>
-          <ActionButton
-            label={t('common.cancel')}
-            variant="secondary"
-            onPress={() => navigation.goBack()}
-          />
-          <ActionButton
-            label={t('profile.erase.confirm')}
-            variant="danger"
-            onPress={confirmErase}
-          />
-        </ButtonRow>
+        <ConfirmationButtons
+          label={t('profile.erase.confirm')}
+          variant="danger"
+          onPress={confirmErase}
+        />
       }
     >
       <TextField

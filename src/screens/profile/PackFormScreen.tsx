@@ -12,16 +12,17 @@ import { useSavingsLabels } from '../../components/profile/useSavingsLabels';
 import { getLatestSavingsPeriod } from '../../domain/savings';
 import { packEditSchema, type PackEditValues } from '../../domain/savingsForms';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { RootScreenProps } from '../../navigation/routeTypes';
 import { savePack } from '../../store/savingsActions';
 import { selectFormatterOptions } from '../../store/selectors';
 import { showToast } from '../../store/toastActions';
 
-export function PackFormScreen({ navigation }: RootScreenProps<'PackForm'>) {
+export function PackFormScreen() {
   const { t } = useTranslation();
   const store = useAppStore();
+  const closeScreen = useCloseScreen();
   const { formatPriceInput } = useFormatters();
   const { formatPack } = useSavingsLabels();
   const { currency } = useAppState(selectFormatterOptions);
@@ -39,10 +40,10 @@ export function PackFormScreen({ navigation }: RootScreenProps<'PackForm'>) {
     onSubmit: async ({ value }) => {
       await savePack(store, value);
       showToast(store, 'common.saved');
-      navigation.goBack();
+      closeScreen();
     },
   });
-  useDiscardConfirmation(form);
+  useDiscardConfirmation(() => !form.state.isDefaultValue);
   const values = useSelector(form.store, (state) => state.values);
 
   return (

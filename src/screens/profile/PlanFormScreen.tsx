@@ -13,15 +13,17 @@ import { DAILY_COUNT_RANGE, PLAN_WEEKS_RANGE } from '../../domain/limits';
 import { getPlanFormDefaults, hasActivePlanEnded, planFormSchema } from '../../domain/planForm';
 import { isBeforeLatestChange } from '../../domain/planPause';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useQuotaHistory } from '../../hooks/useQuotaHistory';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { savePlan } from '../../store/planActions';
 import { showToast } from '../../store/toastActions';
 
-export function PlanFormScreen({ navigation, route }: RootScreenProps<'PlanForm'>) {
+export function PlanFormScreen({ route }: RootScreenProps<'PlanForm'>) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const closeScreen = useCloseScreen();
   const { history, todayKey } = useQuotaHistory();
   const form = useAppForm({
     defaultValues: getPlanFormDefaults(history, todayKey, route.params?.baselinePerDay),
@@ -31,10 +33,10 @@ export function PlanFormScreen({ navigation, route }: RootScreenProps<'PlanForm'
       if (await savePlan(store, value)) {
         showToast(store, 'profile.plan.saved');
       }
-      navigation.goBack();
+      closeScreen();
     },
   });
-  useDiscardConfirmation(form);
+  useDiscardConfirmation(() => !form.state.isDefaultValue);
   const values = useSelector(form.store, (state) => state.values);
   const submitKey = hasActivePlanEnded(history, todayKey) ? 'profile.plan.startNew' : 'common.save';
   const formatUnit = (text: string) =>

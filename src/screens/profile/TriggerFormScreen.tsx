@@ -4,6 +4,7 @@ import { BottomSheet } from '../../components/common/BottomSheet';
 import { useAppForm } from '../../components/common/useAppForm';
 import { createTriggerFormSchema } from '../../domain/triggerForm';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useLabeledTriggers } from '../../hooks/useLabeledTriggers';
@@ -12,9 +13,10 @@ import { showToast } from '../../store/toastActions';
 import { addCustomTrigger, renameTrigger } from '../../store/triggerActions';
 
 /** Renames the trigger of the route, or adds one when the route has no parameters. */
-export function TriggerFormScreen({ navigation, route }: RootScreenProps<'TriggerForm'>) {
+export function TriggerFormScreen({ route }: RootScreenProps<'TriggerForm'>) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const closeScreen = useCloseScreen();
   const runAction = useGuardedAction();
   const triggers = useLabeledTriggers();
   const trigger = triggers.find(({ id }) => id === route.params?.triggerId);
@@ -26,10 +28,10 @@ export function TriggerFormScreen({ navigation, route }: RootScreenProps<'Trigge
     onSubmit: async ({ value: { label } }) => {
       await (trigger ? renameTrigger(store, trigger.id, label) : addCustomTrigger(store, label));
       showToast(store, 'common.saved');
-      navigation.goBack();
+      closeScreen();
     },
   });
-  useDiscardConfirmation(form);
+  useDiscardConfirmation(() => !form.state.isDefaultValue);
   const submitForm = () => runAction(() => form.handleSubmit());
 
   return (

@@ -1,37 +1,44 @@
-import { useCallback, useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/common/ActionButton';
 import { BottomSheet } from '../../components/common/BottomSheet';
-import { ButtonRow } from '../../components/common/ButtonRow';
+import { ConfirmationButtons } from '../../components/common/ConfirmationButtons';
 import { TriggerPicker } from '../../components/triggers/TriggerPicker';
 import { useTriggerSelection } from '../../components/triggers/useTriggerSelection';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useRepositoryQuery } from '../../hooks/useRepositoryQuery';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectCigarette } from '../../services/storage/entryQueries';
 import { updateCigarette } from '../../store/loggingActions';
 
 /** Tags a cigarette that is already stored, so closing the sheet in any way keeps it. */
-export function TriggerSheetScreen({ navigation, route }: RootScreenProps<'TriggerSheet'>) {
+export function TriggerSheetScreen({ route }: RootScreenProps<'TriggerSheet'>) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const closeScreen = useCloseScreen();
   const selection = useTriggerSelection();
   const { cigaretteId } = route.params;
+  useDiscardConfirmation(() => selection.hasDraftText);
 
   const { data: isUndone } = useRepositoryQuery(
     useCallback(async (database) => !(await selectCigarette(database, cigaretteId)), [cigaretteId]),
   );
+  // `closeScreen` does nothing under another route, so the effect runs again on focus.
+  const isFocused = useIsFocused();
+  const closeSheet = useEffectEvent(closeScreen);
   useEffect(() => {
     if (isUndone) {
-      navigation.goBack();
+      closeSheet();
     }
-  }, [isUndone, navigation]);
+  }, [isUndone, isFocused]);
 
   async function saveTriggers(): Promise<void> {
     const triggerIds = await selection.resolveIds();
     if (triggerIds) {
       await updateCigarette(store, cigaretteId, { triggerIds });
-      navigation.goBack();
+      closeScreen();
     }
   }
 
@@ -40,14 +47,11 @@ export function TriggerSheetScreen({ navigation, route }: RootScreenProps<'Trigg
       title={t('triggers.sheetTitle')}
       subtitle={t('triggers.sheetHint')}
       footer={
-        <ButtonRow>
-          <ActionButton
-            label={t('common.skip')}
-            variant="secondary"
-            onPress={() => navigation.goBack()}
-          />
-          <ActionButton label={t('common.save')} onPress={saveTriggers} />
-        </ButtonRow>
+        <ConfirmationButtons
+          cancelLabel={t('common.skip')}
+          label={t('common.save')}
+          onPress={saveTriggers}
+        />
       }
     >
       <TriggerPicker selection={selection} />

@@ -5,6 +5,7 @@ import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { TextLink } from '../../components/common/TextLink';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { dismissUnloggedDays, markDaysSmokeFree } from '../../store/noticeActions';
@@ -13,6 +14,7 @@ import { showToast, UNDO_TIMEOUT_MS } from '../../store/toastActions';
 export function UnloggedDaysScreen({ navigation, route }: RootScreenProps<'UnloggedDays'>) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const closeScreen = useCloseScreen();
   const { formatLongDay } = useFormatters();
   const { dayKeys } = route.params;
   const count = dayKeys.length;
@@ -24,12 +26,12 @@ export function UnloggedDaysScreen({ navigation, route }: RootScreenProps<'Unlog
       timeoutMs: UNDO_TIMEOUT_MS,
       undo,
     });
-    navigation.goBack();
+    closeScreen();
   }
 
   async function dismissDays(): Promise<void> {
     await dismissUnloggedDays(store, dayKeys);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

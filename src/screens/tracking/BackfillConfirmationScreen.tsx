@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/common/ActionButton';
 import { BottomSheet } from '../../components/common/BottomSheet';
-import { ButtonRow } from '../../components/common/ButtonRow';
+import { ConfirmationButtons } from '../../components/common/ConfirmationButtons';
 import { MetricRow } from '../../components/common/MetricRow';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { useBackfillAction } from '../../hooks/useBackfillAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 
-/** Opened above Catch-up when the day already has a count. Confirming closes both. */
-export function BackfillConfirmationScreen(props: RootScreenProps<'BackfillConfirmation'>) {
-  const { navigation, route } = props;
+/** Opened above the backfill form when the day already has a count. Confirming closes both. */
+export function BackfillConfirmationScreen({ route }: RootScreenProps<'BackfillConfirmation'>) {
   const { t } = useTranslation();
   const { formatDayAndMonth } = useFormatters();
   const saveBackfill = useBackfillAction();
+  const closeScreen = useCloseScreen();
   const { backfill, loggedCount } = route.params;
 
   async function replaceDay(): Promise<void> {
     await saveBackfill(backfill);
-    navigation.pop(2);
+    closeScreen(2);
   }
 
   return (
@@ -26,14 +26,10 @@ export function BackfillConfirmationScreen(props: RootScreenProps<'BackfillConfi
       title={t('tracking.backfill.confirmation.title', { day: formatDayAndMonth(backfill.dayKey) })}
       subtitle={t('tracking.backfill.confirmation.body')}
       footer={
-        <ButtonRow>
-          <ActionButton
-            label={t('common.cancel')}
-            variant="secondary"
-            onPress={() => navigation.goBack()}
-          />
-          <ActionButton label={t('tracking.backfill.confirmation.replace')} onPress={replaceDay} />
-        </ButtonRow>
+        <ConfirmationButtons
+          label={t('tracking.backfill.confirmation.replace')}
+          onPress={replaceDay}
+        />
       }
     >
       <SurfaceCard>

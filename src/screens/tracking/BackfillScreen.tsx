@@ -11,6 +11,7 @@ import { clampDay, getBackfillRange, hasLoggedCount, type Backfill } from '../..
 import type { DayKey, DayRange } from '../../domain/model';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useBackfillAction } from '../../hooks/useBackfillAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useRepositoryQuery } from '../../hooks/useRepositoryQuery';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { loadDaySummary } from '../../services/storage/trackingQueries';
@@ -19,6 +20,7 @@ function BackfillEditor({ range, initialDay }: { range: DayRange; initialDay: Da
   const { t } = useTranslation();
   const store = useAppStore();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const saveBackfill = useBackfillAction();
   const [chosenDay, setChosenDay] = useState(initialDay);
   const dayKey = clampDay(chosenDay, range);
@@ -39,7 +41,7 @@ function BackfillEditor({ range, initialDay }: { range: DayRange; initialDay: Da
       navigation.navigate('BackfillConfirmation', { backfill, loggedCount: day.smokedCount });
     } else {
       await saveBackfill(backfill);
-      navigation.goBack();
+      closeScreen();
     }
   };
   return (
