@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, userEvent } from '@testing-library/reac
 import type { ComponentType } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { CalandoApp } from '../../src/CalandoApp';
+import { PRESS_LOCK_MS } from '../../src/components/onboarding/PressLock';
 import type { DateTimePickerProps } from '../../src/components/pickers/DateTimePickerContext';
 import { createTestServices, type TestOptions, type TestServices } from './createTestServices';
 
@@ -60,7 +61,11 @@ export async function resumeAppAt(services: TestServices, now: string): Promise<
   await advanceTime(0);
 }
 
+/** Waits for an active `PressLock` to expire, then presses. */
 export async function pressControl(role: string, name: Name): Promise<void> {
+  if (screen.queryByTestId('pressLock')?.props['aria-disabled']) {
+    await advanceTime(PRESS_LOCK_MS);
+  }
   await user.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }

@@ -12,6 +12,7 @@ import { BaselineStep } from '../../components/onboarding/BaselineStep';
 import { onboardingFormOptions } from '../../components/onboarding/onboardingFormOptions';
 import { PaceStep } from '../../components/onboarding/PaceStep';
 import { PackStep } from '../../components/onboarding/PackStep';
+import { PressLock } from '../../components/onboarding/PressLock';
 import { StepProgress } from '../../components/onboarding/StepProgress';
 import { SummaryStep } from '../../components/onboarding/SummaryStep';
 import { SPACING_SCALE } from '../../constants/layout';
@@ -71,10 +72,12 @@ export function OnboardingFlowScreen() {
         />
       }
       footer={
-        <ActionButton
-          label={t(isLastStep ? 'onboarding.start' : 'common.continue')}
-          onPress={isLastStep ? () => completeOnboarding(store, form.state.values) : goToNextStep}
-        />
+        <PressLock stepIndex={stepIndex}>
+          <ActionButton
+            label={t(isLastStep ? 'onboarding.start' : 'common.continue')}
+            onPress={isLastStep ? () => completeOnboarding(store, form.state.values) : goToNextStep}
+          />
+        </PressLock>
       }
       scrollKey={stepIndex}
     >

@@ -100,6 +100,19 @@ test('the last step shows the health notice and the quit line of the region', as
   expect(screen.getByText('You can also reach out to Tabac info service.')).toBeOnTheScreen();
 });
 
+test('a double tap on the third Continue does not skip the health notice', async () => {
+  await goToPaceStep();
+  await pressButton('Continue');
+  await advanceTime(100);
+
+  const startButton = screen.getByRole('button', { name: 'Start' });
+  expect(startButton).toBeDisabled();
+  fireEvent.press(startButton);
+  await advanceTime(0);
+
+  expect(screen.getByText('Not a medical device')).toBeOnTheScreen();
+});
+
 test('quitting before Start restarts onboarding', async () => {
   const services = await goToPaceStep();
   await pressButton('Continue');
