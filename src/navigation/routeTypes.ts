@@ -12,7 +12,7 @@ export type RootRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
   DiscardChanges: undefined;
 
-  Craving: undefined;
+  Craving: { hasResisted: boolean } | undefined;
   TriggerSheet: { cigaretteId: string };
   HourPicker: undefined;
   UnloggedDays: { dayKeys: DayKey[] };

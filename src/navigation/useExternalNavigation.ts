@@ -39,7 +39,7 @@ export function useExternalNavigation(navigation: NavigationContainerRef<RootRou
         return;
       }
       if (destination === 'Craving') {
-        navigation.navigate('Craving');
+        navigation.navigate('Craving', { hasResisted: false });
       } else {
         navigation.navigate('Tabs', { screen: destination }, { pop: true });
       }

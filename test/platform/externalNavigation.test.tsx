@@ -60,6 +60,27 @@ describe('a link', () => {
     expect(screen.getByText('1:30')).toBeOnTheScreen();
   });
 
+  test('calando://craving starts a new timer from the acknowledgement', async () => {
+    await renderApp();
+    await openLink('calando://craving');
+    await pressButton('Skip');
+    await pressButton('I held on');
+
+    await openLink('calando://craving');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('2:00');
+  });
+
+  test('calando://craving keeps an unanswered outcome', async () => {
+    await renderApp();
+    await openLink('calando://craving');
+    await pressButton('Skip');
+
+    await openLink('calando://craving');
+
+    expect(screen.getByText('How did it go?')).toBeOnTheScreen();
+  });
+
   test('calando://today returns to Today from a pushed screen', async () => {
     await renderApp();
     await openTab('Profile');

@@ -9,13 +9,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import { SCREEN_GUTTER } from '../../constants/layout';
 import { getBreathExpansion, getBreathPhase } from '../../domain/cravingTimer';
+import { clampToRange } from '../../domain/limits';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { AppText } from '../common/AppText';
 import { HaloCircle } from './HaloCircle';
 
-const MAX_SIZE = 330;
+const SIZE_RANGE = { min: 150, max: 330 };
+/** The height of the rest of the stage, in points, with the coping card and the safe areas. */
+const RESERVED_HEIGHT = 400;
 const EXHALED_SCALE = 0.74;
 
 /** Scales on the UI thread from the clock, so it stays in step with the cue after the background. */
@@ -32,8 +35,16 @@ function AnimatedCircle({ endAt, size }: { endAt: number; size: number }) {
   );
 }
 
+/** The largest preset whose cue fits the exhaled circle of diameter `size`. */
+function getCuePreset(size: number) {
+  if (size < 200) {
+    return 'captionStrong';
+  }
+  return size < 280 ? 'bodyStrong' : 'heading';
+}
+
 /** Names the phase, and marks its start with a haptic and an announcement. */
-function BreathCue({ endAt, preset }: { endAt: number; preset: 'heading' | 'bodyStrong' }) {
+function BreathCue({ endAt, size }: { endAt: number; size: number }) {
   const { t } = useTranslation();
   const { device } = useAppStore().services;
   const phase = useClockValue(
@@ -46,7 +57,12 @@ function BreathCue({ endAt, preset }: { endAt: number; preset: 'heading' | 'body
     device.announceText(cue);
   }, [device, cue]);
   return (
-    <AppText preset={preset} color="onBright" maxFontSizeMultiplier={1} style={styles.cue}>
+    <AppText
+      preset={getCuePreset(size)}
+      color="onBright"
+      maxFontSizeMultiplier={1}
+      style={styles.cue}
+    >
       {cue}
     </AppText>
   );
@@ -55,11 +71,16 @@ function BreathCue({ endAt, preset }: { endAt: number; preset: 'heading' | 'body
 export function BreathingCircle({ endAt }: { endAt: number }) {
   const reduceMotion = useReduceMotion();
   const { width, height } = useWindowDimensions();
-  const size = Math.min(MAX_SIZE, width - 2 * SCREEN_GUTTER, height * 0.38);
+  const availableSize = Math.min(
+    width - 2 * SCREEN_GUTTER,
+    height * 0.38,
+    height - RESERVED_HEIGHT,
+  );
+  const size = clampToRange(availableSize, SIZE_RANGE);
   return (
     <View style={styles.container}>
       {reduceMotion ? <HaloCircle size={size} /> : <AnimatedCircle endAt={endAt} size={size} />}
-      <BreathCue endAt={endAt} preset={size < 280 ? 'bodyStrong' : 'heading'} />
+      <BreathCue endAt={endAt} size={size} />
     </View>
   );
 }

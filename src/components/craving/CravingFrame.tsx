@@ -2,13 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../common/IconButton';
 import { ScreenFrame } from '../common/ScreenFrame';
+import { TextLink } from '../common/TextLink';
 import { CravingBackground } from './CravingBackground';
 
+interface CravingFrameProps extends Omit<ComponentProps<typeof ScreenFrame>, 'header'> {
+  /** Shows Skip in the header, where no later stage has a control that a double tap could hit. */
+  onSkip?: () => void;
+}
+
 /** A `ScreenFrame` on the dark background, with a close button that saves nothing. */
-export function CravingFrame(props: Omit<ComponentProps<typeof ScreenFrame>, 'header'>) {
+export function CravingFrame({ onSkip, ...frameProps }: CravingFrameProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -16,19 +22,25 @@ export function CravingFrame(props: Omit<ComponentProps<typeof ScreenFrame>, 'he
       <StatusBar style="light" />
       <CravingBackground />
       <ScreenFrame
-        {...props}
+        {...frameProps}
         header={
-          <IconButton
-            icon="close"
-            variant="translucent"
-            accessibilityLabel={t('common.close')}
-            onPress={() => navigation.goBack()}
-            style={styles.closeButton}
-          />
+          <View style={styles.header}>
+            {onSkip && <TextLink label={t('common.skip')} color="onAccent" onPress={onSkip} />}
+            <IconButton
+              icon="close"
+              variant="translucent"
+              accessibilityLabel={t('common.close')}
+              onPress={() => navigation.goBack()}
+              style={styles.closeButton}
+            />
+          </View>
         }
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({ closeButton: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row' },
+  closeButton: { marginLeft: 'auto' },
+});

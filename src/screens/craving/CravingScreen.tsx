@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/common/ActionButton';
@@ -17,14 +16,29 @@ import { useGuardedAction } from '../../hooks/useGuardedAction';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { logCraving } from '../../store/loggingActions';
 
-export function CravingScreen({ navigation }: RootScreenProps<'Craving'>) {
+function Acknowledgement({ onDone }: { onDone: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <CravingFrame
+      footer={<ActionButton label={t('common.done')} variant="bright" onPress={onDone} />}
+    >
+      <CravingStage
+        icon="shield-checkmark-outline"
+        title={t('craving.acknowledgementTitle')}
+        subtitle={t('craving.acknowledgementSubtitle')}
+      />
+    </CravingFrame>
+  );
+}
+
+/** The timer, then the outcomes. Each mount starts a new timer. */
+function CravingSession({ onResisted }: { onResisted: () => void }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const confirmCigarette = useCigaretteConfirmation();
   // One guard for both outcomes, so that pressing the two together saves one craving.
   const runAction = useGuardedAction();
   const { startedAt, endAt, durationSec, stopTimer, restartTimer } = useCravingSession();
-  const [hasResisted, setHasResisted] = useState(false);
 
   async function saveOutcome(outcome: Craving['outcome']): Promise<void> {
     const committedChange = await logCraving(store, { startedAt, durationSec, outcome });
@@ -32,32 +46,13 @@ export function CravingScreen({ navigation }: RootScreenProps<'Craving'>) {
       confirmCigarette(committedChange);
     } else {
       store.services.device.playHaptic('success');
-      setHasResisted(true);
+      onResisted();
     }
-  }
-
-  if (hasResisted) {
-    const closeScreen = () => navigation.goBack();
-    return (
-      <CravingFrame
-        scrollKey="acknowledgement"
-        footer={<ActionButton label={t('common.done')} variant="bright" onPress={closeScreen} />}
-      >
-        <CravingStage
-          icon="shield-checkmark-outline"
-          title={t('craving.acknowledgementTitle')}
-          subtitle={t('craving.acknowledgementSubtitle')}
-        />
-      </CravingFrame>
-    );
   }
 
   if (endAt !== null) {
     return (
-      <CravingFrame
-        scrollKey="breathing"
-        footer={<TextLink label={t('common.skip')} color="onAccent" onPress={stopTimer} />}
-      >
+      <CravingFrame scrollKey="breathing" onSkip={stopTimer}>
         <CravingStage title={t('craving.title')} subtitle={t('craving.subtitle')}>
           <BreathingCircle endAt={endAt} />
           <CravingCountdown endAt={endAt} onEnd={stopTimer} />
@@ -71,6 +66,7 @@ export function CravingScreen({ navigation }: RootScreenProps<'Craving'>) {
     <CravingFrame
       scrollKey="outcome"
       footer={
+        // "I held on" is first, clear of the position that Done takes in the next stage.
         <View style={styles.outcomes}>
           <ActionButton
             label={t('craving.resisted')}
@@ -92,6 +88,22 @@ export function CravingScreen({ navigation }: RootScreenProps<'Craving'>) {
         subtitle={t('craving.outcomeSubtitle')}
       />
     </CravingFrame>
+  );
+}
+
+/** `hasResisted` is a route parameter, so a link clears it and starts a new session. */
+export function CravingScreen({ navigation, route }: RootScreenProps<'Craving'>) {
+  function showAcknowledgement(): void {
+    // The user may have closed the screen during the write.
+    if (navigation.isFocused()) {
+      navigation.setParams({ hasResisted: true });
+    }
+  }
+
+  return route.params?.hasResisted ? (
+    <Acknowledgement onDone={() => navigation.goBack()} />
+  ) : (
+    <CravingSession onResisted={showAcknowledgement} />
   );
 }
 

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { HaloCircle } from '../../../src/components/craving/HaloCircle';
 import type { TestOptions } from '../../support/createTestServices';
 import { buildCigarettes } from '../../support/entries';
 import {
@@ -43,6 +45,26 @@ test('the screen stays awake only while the timer runs', async () => {
 
   await pressButton('Skip');
   expect(device.isScreenAwake).toBe(false);
+});
+
+test('Skip is in the header, away from the controls of the next stage', async () => {
+  await openCraving();
+  const labels = screen
+    .getAllByRole('button')
+    .map(({ props }) => props.accessibilityLabel as string);
+  expect(labels.slice(0, 2)).toEqual(['Skip', 'Close']);
+});
+
+test.each([
+  [568, 168],
+  [844, 280],
+])('in a window of 320 by %i, the breathing circle is %i wide', async (height, expectedWidth) => {
+  const initialWindow = Dimensions.get('window');
+  Dimensions.set({ window: { ...initialWindow, width: 320, height } });
+  await openCraving();
+  const { size } = screen.UNSAFE_getByType(HaloCircle).props;
+  act(() => Dimensions.set({ window: initialWindow }));
+  expect(size).toBe(expectedWidth);
 });
 
 test('closing without an answer saves nothing', async () => {
