@@ -1,8 +1,9 @@
 import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
-import { clampToRange } from '../../domain/limits';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { AdjustableView } from '../common/AdjustableView';
 import type { ChartScale } from './chartScale';
 
 interface ChartTouchAreaProps {
@@ -15,49 +16,57 @@ interface ChartTouchAreaProps {
   children: ReactNode;
 }
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** The horizontal distance, in points, after which a touch is a drag. */
+const DRAG_THRESHOLD = 8;
 
 /**
- * Selects a day by touch, by drag or by a screen reader's adjust gesture. A second touch on that
- * day, or a scroll, clears the selection.
+ * Selects a day by a tap, a horizontal drag or a screen reader's adjust gesture. Touch-down selects
+ * nothing, because it may start a scroll. A scroll or a tap on the selected day clears it.
  */
 export function ChartTouchArea(props: ChartTouchAreaProps) {
   const { accessibilityLabel, valueText, scale, selectedIndex, onSelect, children } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
-  const touchedIndexRef = useRef(0);
+  const touchRef = useRef({ startX: 0, startY: 0, isDragging: false });
   const { indexRange, slotWidth, height } = scale;
-  const dayIndex = selectedIndex ?? indexRange.max;
 
   function startTouch({ nativeEvent }: GestureResponderEvent): void {
-    const touchedIndex = scale.getDayIndex(nativeEvent.locationX);
-    touchedIndexRef.current = touchedIndex;
-    onSelect(touchedIndex === selectedIndex ? null : touchedIndex);
+    touchRef.current = { startX: nativeEvent.pageX, startY: nativeEvent.pageY, isDragging: false };
   }
 
   function moveTouch({ nativeEvent }: GestureResponderEvent): void {
+    const touch = touchRef.current;
+    const distanceX = Math.abs(nativeEvent.pageX - touch.startX);
+    const distanceY = Math.abs(nativeEvent.pageY - touch.startY);
+    if (distanceX > Math.max(DRAG_THRESHOLD, distanceY)) {
+      touch.isDragging = true;
+    }
     const touchedIndex = scale.getDayIndex(nativeEvent.locationX);
-    if (touchedIndex !== touchedIndexRef.current) {
-      touchedIndexRef.current = touchedIndex;
+    if (touch.isDragging && touchedIndex !== selectedIndex) {
       onSelect(touchedIndex);
     }
   }
 
+  function endTouch({ nativeEvent }: GestureResponderEvent): void {
+    if (!touchRef.current.isDragging) {
+      const touchedIndex = scale.getDayIndex(nativeEvent.locationX);
+      onSelect(touchedIndex === selectedIndex ? null : touchedIndex);
+    }
+  }
+
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={accessibilityLabel}
-      aria-valuemin={indexRange.min}
-      aria-valuemax={indexRange.max}
-      aria-valuenow={dayIndex}
-      aria-valuetext={valueText}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        onSelect(clampToRange(dayIndex + (actionName === 'increment' ? 1 : -1), indexRange))
-      }
+    <AdjustableView
+      label={accessibilityLabel}
+      value={selectedIndex ?? indexRange.max}
+      valueText={valueText}
+      range={indexRange}
+      incrementLabel={t('common.nextDay')}
+      decrementLabel={t('common.previousDay')}
+      onChange={onSelect}
       onStartShouldSetResponder={() => true}
       onResponderGrant={startTouch}
       onResponderMove={moveTouch}
+      onResponderRelease={endTouch}
       onResponderTerminate={() => onSelect(null)}
       style={[styles.area, { height }]}
     >
@@ -65,7 +74,7 @@ export function ChartTouchArea(props: ChartTouchAreaProps) {
         <View style={[styles.highlight, { left: selectedIndex * slotWidth, width: slotWidth }]} />
       )}
       {children}
-    </View>
+    </AdjustableView>
   );
 }
 

@@ -5,6 +5,7 @@ import { FIXED_SHAPE_FONT_SCALE, TEXT_PRESETS } from '../../constants/typography
 import { parseWholeNumber } from '../../domain/fieldSchemas';
 import { clampToRange, type IntegerRange } from '../../domain/limits';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { AdjustableView } from './AdjustableView';
 import { AppText } from './AppText';
 import { composeStyles } from './composeStyles';
 import { FieldError } from './FieldError';
@@ -23,40 +24,36 @@ export interface NumberStepperProps {
   errorMessage?: string;
 }
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 /** A whole number, changed with two buttons, by typing, or by a screen reader's adjust gesture. */
 export function NumberStepper(props: NumberStepperProps) {
   const { label, value, onChange, range, caption, isProminent = false, errorMessage } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const currentNumber = parseWholeNumber(value) || 0;
-  const stepBy = (step: number) => onChange(String(clampToRange(currentNumber + step, range)));
+  const setNumber = (number: number) => onChange(String(clampToRange(number, range)));
+  const incrementLabel = t('common.increase', { label });
+  const decrementLabel = t('common.decrease', { label });
 
   return (
     <View style={styles.stepper}>
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={range.min}
-        aria-valuemax={range.max}
-        aria-valuenow={clampToRange(currentNumber, range)}
-        aria-valuetext={value}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          stepBy(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
+      <AdjustableView
+        label={label}
+        value={currentNumber}
+        valueText={value}
+        range={range}
+        incrementLabel={incrementLabel}
+        decrementLabel={decrementLabel}
+        onChange={setNumber}
       >
         <AppText preset={isProminent ? 'subheading' : 'bodyStrong'} isCentered={isProminent}>
           {label}
         </AppText>
-      </View>
+      </AdjustableView>
       <View style={styles.row}>
         <RepeatButton
           icon="remove"
-          accessibilityLabel={t('common.decrease', { label })}
-          onPress={() => stepBy(-1)}
+          accessibilityLabel={decrementLabel}
+          onPress={() => setNumber(currentNumber - 1)}
         />
         <TextInput
           aria-label={t('common.typeNumber', { label })}
@@ -71,8 +68,8 @@ export function NumberStepper(props: NumberStepperProps) {
         />
         <RepeatButton
           icon="add"
-          accessibilityLabel={t('common.increase', { label })}
-          onPress={() => stepBy(1)}
+          accessibilityLabel={incrementLabel}
+          onPress={() => setNumber(currentNumber + 1)}
         />
       </View>
       {caption !== undefined && (

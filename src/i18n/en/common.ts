@@ -17,6 +17,8 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  nextDay: 'Next day',
+  previousDay: 'Previous day',
   labeledValue: '{{label}}: {{value}}',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',

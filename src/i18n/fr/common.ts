@@ -19,6 +19,8 @@ export const common: typeof english = {
   today: 'Aujourd’hui',
   tomorrow: 'Demain',
   yesterday: 'Hier',
+  nextDay: 'Jour suivant',
+  previousDay: 'Jour précédent',
   labeledValue: '{{label}} : {{value}}',
   increase: 'Augmenter : {{label}}',
   decrease: 'Diminuer : {{label}}',

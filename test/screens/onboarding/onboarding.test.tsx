@@ -143,7 +143,15 @@ describe('a stepper', () => {
     expect(stepper).toHaveAccessibilityValue({ min: 1, max: 100, now: 19 });
   });
 
-  test('repeats while a button is held', async () => {
+  test('labels its screen reader actions', async () => {
+    await renderApp({ profile: null });
+    expect(screen.getByRole('adjustable')).toHaveProp('accessibilityActions', [
+      { name: 'increment', label: 'Increase: How many do you smoke a day?' },
+      { name: 'decrement', label: 'Decrease: How many do you smoke a day?' },
+    ]);
+  });
+
+  test('repeats during a long press', async () => {
     await renderApp({ profile: null });
     const button = screen.getByRole('button', { name: `Increase: ${BASELINE_LABEL}` });
 

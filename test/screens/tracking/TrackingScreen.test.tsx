@@ -129,20 +129,49 @@ test('a range switch does not read the whole history again', async () => {
   expect(new Set(bounds)).toEqual(new Set(['2026-02-09', '2026-03-10']));
 });
 
-test('a touch shows a day’s values, a drag follows the finger, and a second touch hides them', async () => {
-  await openTracking();
-  const chart = getChart(CIGARETTES_CHART);
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 280 } } });
+describe('a chart', () => {
+  async function openChart() {
+    await openTracking();
+    const chart = getChart(CIGARETTES_CHART);
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 280 } } });
+    return (phase: 'Grant' | 'Move' | 'Release', x: number, y = 0) =>
+      fireEvent(chart, `responder${phase}`, { nativeEvent: { locationX: x, pageX: x, pageY: y } });
+  }
 
-  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 50 } });
-  expect(screen.getByText('13 cigarettes, goal 12')).toBeOnTheScreen();
+  test('shows a day’s values on a tap, and hides them on a second one', async () => {
+    const fireTouch = await openChart();
+    fireTouch('Grant', 50);
+    fireTouch('Release', 50);
+    expect(screen.getByText('13 cigarettes, goal 12')).toBeOnTheScreen();
 
-  fireEvent(chart, 'responderMove', { nativeEvent: { locationX: 170 } });
-  expect(screen.getByText('Smoke-free, goal 12')).toBeOnTheScreen();
+    fireTouch('Grant', 51);
+    fireTouch('Move', 52);
+    fireTouch('Release', 52);
+    expect(screen.queryByText('13 cigarettes, goal 12')).not.toBeOnTheScreen();
+  });
 
-  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 175 } });
-  fireEvent(chart, 'responderMove', { nativeEvent: { locationX: 176 } });
-  expect(screen.queryByText('Smoke-free, goal 12')).not.toBeOnTheScreen();
+  test('keeps the day on which a horizontal drag ends', async () => {
+    const fireTouch = await openChart();
+    fireTouch('Grant', 50);
+    fireTouch('Move', 170);
+    fireTouch('Release', 170);
+    expect(screen.getByText('Smoke-free, goal 12')).toBeOnTheScreen();
+  });
+
+  test('selects nothing at the start of a scroll', async () => {
+    const fireTouch = await openChart();
+    fireTouch('Grant', 45);
+    fireTouch('Move', 55, 30);
+    expect(screen.queryByText('13 cigarettes, goal 12')).not.toBeOnTheScreen();
+  });
+
+  test('labels its screen reader actions', async () => {
+    await openTracking();
+    expect(getChart(CIGARETTES_CHART)).toHaveProp('accessibilityActions', [
+      { name: 'increment', label: 'Next day' },
+      { name: 'decrement', label: 'Previous day' },
+    ]);
+  });
 });
 
 test('just after the Paris DST change, the chart has 7 distinct days', async () => {
