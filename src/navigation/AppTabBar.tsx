@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppIcon } from '../components/common/AppIcon';
 import { AppText } from '../components/common/AppText';
 import { PressableControl } from '../components/common/PressableControl';
@@ -16,13 +16,16 @@ const TAB_ITEMS = {
   Profile: { labelKey: 'profile', icon: 'person' },
 } as const;
 
+/** iOS has no accessibility trait for `tab`, so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** The default bar has a fixed height, which clips this font and large text. */
 export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" testID="tabBar" style={styles.tabs}>
         {state.routes.map((route, routeIndex) => {
           const { labelKey, icon } = TAB_ITEMS[route.name as keyof TabRouteParams];
           const label = t(`common.tabs.${labelKey}`);
@@ -31,7 +34,7 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <PressableControl
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityLabel={label}
               onPress={() => navigation.navigate(route.name)}

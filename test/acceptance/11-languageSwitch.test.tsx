@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { getTab, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 async function switchFromFrenchToEnglish() {
   const services = await renderApp({ languageTag: 'fr-FR', profile: { language: 'fr' } });
@@ -13,7 +13,7 @@ test('selecting English switches the labels and dates of Profile and the tab bar
 
   expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
   expect(screen.getByText('Since 10 March')).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+  expect(getTab('Today')).toBeOnTheScreen();
   expect(screen.queryByText('Vos données')).not.toBeOnTheScreen();
 });
 

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createTestServices } from '../support/createTestServices';
 import {
   advanceTime,
   enterNumber,
+  getTab,
   mountApp,
   openTab,
   pressButton,
@@ -23,9 +24,12 @@ async function openLink(url: string) {
   await advanceTime(0);
 }
 
-const getSelectedTab = () => screen.getByRole('tab', { selected: true });
-
 beforeEach(() => jest.mocked(getLinkingURL).mockReturnValue(null));
+
+test('a tab is a button on iOS, and a tab on Android', async () => {
+  await renderApp();
+  expect(getTab('Today')).toHaveProp('role', Platform.select({ ios: 'button', android: 'tab' }));
+});
 
 describe('a link', () => {
   test.each(['calando://craving', 'Calando://Craving/?outcome=smoked'])(
@@ -88,7 +92,7 @@ describe('a link', () => {
 
     await openLink('calando://today');
 
-    expect(getSelectedTab()).toHaveAccessibleName('Today');
+    expect(getTab('Today')).toBeSelected();
   });
 
   test('calando://today asks before it leaves a changed form', async () => {
@@ -108,7 +112,7 @@ describe('a link', () => {
 
     await openLink('calando://erase');
 
-    expect(getSelectedTab()).toHaveAccessibleName('Profile');
+    expect(getTab('Profile')).toBeSelected();
   });
 
   test('opens Onboarding before onboarding, and is not replayed after Start', async () => {
@@ -118,7 +122,7 @@ describe('a link', () => {
 
     await submitOnboarding();
 
-    expect(getSelectedTab()).toHaveAccessibleName('Today');
+    expect(getTab('Today')).toBeSelected();
   });
 });
 
@@ -134,7 +138,7 @@ describe('a tap on a notification', () => {
     act(() => scheduler.simulateTap(family));
     await advanceTime(0);
 
-    expect(getSelectedTab()).toHaveAccessibleName(tabName);
+    expect(getTab(tabName)).toBeSelected();
   });
 
   test('opens its screen from a cold start and hides the splash screen', async () => {
@@ -143,7 +147,7 @@ describe('a tap on a notification', () => {
 
     await mountApp(services);
 
-    expect(getSelectedTab()).toHaveAccessibleName('Tracking');
+    expect(getTab('Tracking')).toBeSelected();
     expect(services.device.isSplashVisible).toBe(false);
   });
 

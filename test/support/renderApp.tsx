@@ -1,5 +1,5 @@
 /** Renders the whole app on real SQL, and drives it as a user does. */
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { CalandoApp } from '../../src/CalandoApp';
@@ -79,8 +79,14 @@ export async function longPressButton(name: Name): Promise<void> {
   await advanceTime(0);
 }
 
-export function openTab(name: Name): Promise<void> {
-  return pressControl('tab', name);
+/** Queries by label, because the role of a tab differs between iOS and Android. */
+export function getTab(name: Name) {
+  return within(screen.getByTestId('tabBar')).getByLabelText(name);
+}
+
+export async function openTab(name: Name): Promise<void> {
+  await user.press(getTab(name));
+  await advanceTime(0);
 }
 
 /** Replaces the text of the field labelled `label`. */

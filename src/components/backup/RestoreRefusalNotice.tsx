@@ -1,20 +1,18 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { RestoreRefusal } from '../../store/backupActions';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
 
 /** Names the cause of a refusal, and announces it. */
 export function RestoreRefusalNotice({ result }: { result: RestoreRefusal }) {
   const { t } = useTranslation();
-  const { device } = useAppStore().services;
   const title = t(`backup.refusals.${result.refusal}.title`);
   const cause = t(`backup.refusals.${result.refusal}.body`, {
     path: result.refusal === 'damaged' ? result.path : '',
   });
   const body = `${cause} ${t('backup.refusals.unchanged')}`;
 
-  useEffect(() => device.announceText(`${title}. ${body}`), [device, title, body, result]);
+  useAnnouncement(`${title}. ${body}`);
 
   return <EmptyPlaceholder icon="alert-circle-outline" title={title} body={body} />;
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { HistoryTransfer } from '../../hooks/useHistoryTransfer';
 import type { CompletedImport } from '../../store/historyTransferActions';
 import { ActionButton } from '../common/ActionButton';
@@ -18,6 +19,7 @@ interface ImportCompletedStepProps {
 export function ImportCompletedStep({ result, transfer }: ImportCompletedStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useAnnouncement(t('importer.done.body'));
   const footer = (
     <ActionButton
       label={t('importer.done.action')}

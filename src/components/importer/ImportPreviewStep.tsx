@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { HistoryTransfer } from '../../hooks/useHistoryTransfer';
 import type { ImportPreview } from '../../store/historyTransferActions';
 import { IconParagraph } from '../common/IconParagraph';
@@ -22,6 +23,10 @@ export function ImportPreviewStep({ preview, transfer }: ImportPreviewStepProps)
   const { file, history, dateOrder, summary } = preview;
   const hasEntries = summary.range !== null;
   const onConfirm = hasEntries ? () => transfer.confirmImport(preview) : undefined;
+  // Undefined during a task, so that the preview of another file or date order is announced too.
+  useAnnouncement(
+    transfer.progressKey === null ? t('importer.preview.ready', { name: file.name }) : undefined,
+  );
   return (
     <ScreenFrame
       header={<ScreenHeader title={t('importer.preview.screenTitle')} />}

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { HistoryTransfer } from '../../hooks/useHistoryTransfer';
 import type { RefusedImport } from '../../store/historyTransferActions';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
@@ -15,12 +14,12 @@ interface ImportRefusalStepProps {
 
 export function ImportRefusalStep({ refusal, transfer }: ImportRefusalStepProps) {
   const { t } = useTranslation();
-  const { device } = useAppStore().services;
   const cause =
     typeof refusal === 'string'
       ? t(`backup.fileRefusals.${refusal}`)
       : t(`importer.refusals.${refusal.code}`, { replace: refusal.details });
-  useEffect(() => device.announceText(cause), [device, cause]);
+  // Undefined during a task, so that the same cause is announced again for another file.
+  useAnnouncement(transfer.progressKey === null ? cause : undefined);
   return (
     <ScreenFrame
       header={<ScreenHeader title={t('importer.title')} />}

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { ActionButton } from '../common/ActionButton';
 import { IconParagraph } from '../common/IconParagraph';
@@ -12,7 +12,7 @@ export function PermissionBanner() {
   const styles = useStyles();
   const title = t('notifications.blocked.title');
   // After a refusal, the banner appears away from the switch that has the screen reader's focus.
-  useEffect(() => device.announceText(title), [device, title]);
+  useAnnouncement(title);
   return (
     <SurfaceCard style={styles.banner}>
       <IconParagraph

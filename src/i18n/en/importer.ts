@@ -35,6 +35,7 @@ export const importer = {
     hint: 'The dates in this file can be read in two ways.',
   },
   preview: {
+    ready: 'The preview of {{name}} is ready.',
     screenTitle: 'Import preview',
     title: 'To be added',
     range: '{{start}} to {{end}}',

@@ -38,6 +38,7 @@ export const importer: typeof english = {
     hint: 'Les dates de ce fichier peuvent se lire de deux façons.',
   },
   preview: {
+    ready: 'L’aperçu de {{name}} est prêt.',
     screenTitle: 'Aperçu de l’import',
     title: 'À ajouter',
     range: 'Du {{start}} au {{end}}',

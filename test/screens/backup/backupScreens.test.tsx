@@ -6,6 +6,7 @@ import { buildCigarettes } from '../../support/entries';
 import { createPickedFile } from '../../support/FakeFileService';
 import {
   advanceTime,
+  getTab,
   openTab,
   pressButton,
   pressControl,
@@ -80,6 +81,16 @@ describe('restore', () => {
     expect((await services.readEntries()).cigarettes).toHaveLength(7);
   });
 
+  test('announces the preview', async () => {
+    const services = await openBackupScreen();
+
+    await chooseFile(services, ENGLISH_BACKUP);
+
+    expect(services.device.announcements.at(-1)).toBe(
+      'Backup of 12 March 2026 at 20:30. Log from 2 March 2026 to 11 March 2026',
+    );
+  });
+
   test('replaces the data on confirmation and opens Today', async () => {
     const services = await openBackupScreen(CURRENT_LOG);
     await chooseFile(services, ENGLISH_BACKUP);
@@ -96,7 +107,7 @@ describe('restore', () => {
 
     await startTask('Restore this backup');
 
-    expect(screen.getByRole('tab', { name: 'Aujourd’hui' })).toBeSelected();
+    expect(getTab('Aujourd’hui')).toBeSelected();
     expect(services.scheduler.pending[0]).toMatchObject({
       family: 'encouragement',
       deliverAt: Date.parse('2026-03-14T08:30+01:00'),

@@ -178,3 +178,13 @@ test.each([
 
   expect(screen.getByText(cause)).toBeOnTheScreen();
 });
+
+describe('a screen reader', () => {
+  test('announces the preview, then the completed import', async () => {
+    const { device } = await pickFile(TIMED_TEXT);
+    expect(device.announcements.at(-1)).toBe('The preview of history.csv is ready.');
+
+    await startTask('Add to my log');
+    expect(device.announcements.at(-1)).toBe('These entries are now in your log.');
+  });
+});

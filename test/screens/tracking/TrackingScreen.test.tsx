@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { TestOptions } from '../../support/createTestServices';
 import { buildCigarette, buildCigarettes, buildCraving } from '../../support/entries';
 import {
+  getTab,
   openTab,
   pressButton,
   pressControl,
@@ -44,7 +45,7 @@ describe('without an entry', () => {
 
     await pressButton('Go to Today');
 
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(getTab('Today')).toBeSelected();
   });
 
   test('Catch-up is offered once a past day exists', async () => {
