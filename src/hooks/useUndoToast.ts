@@ -1,13 +1,15 @@
 import type { ParseKeys } from 'i18next';
-import type { CommittedChange } from '../store/commit';
+import type { Toast } from '../store/createAppStore';
 import { showToast, UNDO_TIMEOUT_MS } from '../store/toastActions';
 import { useAppStore } from './useAppStore';
 
-/** Returns what follows a correction of the log: a haptic, and a toast that can undo it. */
-export function useUndoToast(): (messageKey: ParseKeys, change: CommittedChange) => void {
+type UndoToastOptions = Pick<Toast, 'messageValues'> & Required<Pick<Toast, 'undo'>>;
+
+/** Returns a function that confirms a reversible change: a haptic, and a toast with Undo. */
+export function useUndoToast(): (messageKey: ParseKeys, options: UndoToastOptions) => void {
   const store = useAppStore();
-  return (messageKey, { undo }) => {
+  return (messageKey, { undo, messageValues }) => {
     store.services.device.playHaptic('light');
-    showToast(store, messageKey, { undo, timeoutMs: UNDO_TIMEOUT_MS });
+    showToast(store, messageKey, { undo, messageValues, timeoutMs: UNDO_TIMEOUT_MS });
   };
 }

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton, renderApp, resumeAppAt } from '../support/renderApp';
+import { renderApp, resumeAppAt } from '../support/renderApp';
+import { submitOnboarding } from '../support/submitOnboarding';
 
 async function onboardWithDefaults() {
   const services = await renderApp({ profile: null, now: '2026-03-02T10:00+01:00' });
-  await pressButton('Continue');
-  await enterText('Pack price', '12');
-  await pressButton('Continue');
-  await pressButton('Continue');
-  await pressButton('Start');
+  await submitOnboarding();
   return services;
 }
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { TestOptions } from '../support/createTestServices';
 import { buildCigarettes, buildCraving } from '../support/entries';
 import { enterText, openTab, pressButton, renderApp, restartApp } from '../support/renderApp';
+import { submitOnboarding } from '../support/submitOnboarding';
 
 const LOGGED_ENTRIES: TestOptions = {
   profile: { startDate: '2026-03-02' },
@@ -45,11 +46,7 @@ test('a new onboarding opens an empty Today, not the previous route', async () =
   await openEraseSheet();
   await confirmErase('ERASE');
 
-  await pressButton('Continue');
-  await enterText('Pack price', '12');
-  await pressButton('Continue');
-  await pressButton('Continue');
-  await pressButton('Start');
+  await submitOnboarding();
 
   expect(screen.getByLabelText('0 of 20 today')).toBeOnTheScreen();
   expect(screen.queryByText('Erase all your data?')).not.toBeOnTheScreen();

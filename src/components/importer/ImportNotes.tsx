@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_VALUE_LENGTH } from '../../domain/history/cellText';
+import { getFirstPlan } from '../../domain/quota';
 import { useAppState } from '../../hooks/useAppStore';
 import type { ImportPreview } from '../../store/historyTransferActions';
 import { AppText } from '../common/AppText';
@@ -10,7 +11,7 @@ const MAX_LISTED_LABELS = 6;
 /** What an import does besides adding entries, and what it leaves out. */
 export function ImportNotes({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
-  const planStartDay = useAppState(({ plans }) => plans[0]?.startDate);
+  const planStartDay = useAppState(({ plans }) => getFirstPlan(plans).startDate);
   const { summary, newTriggers, droppedLabels, history } = preview;
 
   function formatLabelNote(
@@ -27,7 +28,7 @@ export function ImportNotes({ preview }: { preview: ImportPreview }) {
     return labels === '' ? null : t(`importer.preview.${key}`, { labels });
   }
 
-  const startsBeforePlan = summary.range && planStartDay && summary.range.startDay < planStartDay;
+  const startsBeforePlan = summary.range && summary.range.startDay < planStartDay;
   const notes = [
     formatLabelNote(
       'newTriggers',

@@ -1,4 +1,3 @@
-import { minutesInHour } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SPACING_SCALE } from '../../constants/layout';
@@ -9,8 +8,8 @@ import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatters } from '../../hooks/useFormatters';
 import { capitalizeText } from '../../i18n/createFormatters';
 import { AxisLabel } from '../charts/AxisLabel';
+import { HourAxis } from '../common/HourAxis';
 
-const AXIS_HOURS = [6, 12, 18];
 const LEVELS = Array.from({ length: MAX_HEATMAP_LEVEL + 1 }, (_, level) => level);
 const EMPTY_ROW = Array.from({ length: SLOT_COUNT }, () => 0);
 
@@ -61,7 +60,7 @@ export function HeatmapScale() {
 
 /** A row per weekday, from the locale's first. Without `levels`, every cell is empty. */
 export function HeatmapGrid({ levels }: { levels?: number[][] }) {
-  const { formatWeekday, formatMinuteOfDay } = useFormatters();
+  const { formatWeekday } = useFormatters();
   const weekDays = useAppState(({ todayKey, locale }) =>
     listWeekDays(todayKey, locale.firstWeekday),
   );
@@ -78,15 +77,7 @@ export function HeatmapGrid({ levels }: { levels?: number[][] }) {
         <View style={{ height: weekDays.length * CELL_SIZE }}>
           <LevelCells rows={weekDays.map((dayKey) => levels?.[getWeekday(dayKey)] ?? EMPTY_ROW)} />
         </View>
-        <View style={styles.axis}>
-          {AXIS_HOURS.map((hour) => (
-            <AxisLabel
-              key={hour}
-              text={formatMinuteOfDay(hour * minutesInHour)}
-              style={styles.columnLabel}
-            />
-          ))}
-        </View>
+        <HourAxis />
       </View>
     </View>
   );
@@ -96,7 +87,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', gap: 6 },
   rowLabel: { height: CELL_SIZE, justifyContent: 'center' },
   plot: { flex: 1, gap: SPACING_SCALE.xs },
-  axis: { flexDirection: 'row', justifyContent: 'center' },
-  columnLabel: { width: '25%', textAlign: 'center' },
   scale: { width: LEVELS.length * 14, height: 14 },
 });

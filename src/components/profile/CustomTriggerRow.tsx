@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LabeledTrigger } from '../../domain/triggers';
 import { useAppStore } from '../../hooks/useAppStore';
-import { showToast, UNDO_TIMEOUT_MS } from '../../store/toastActions';
+import { useUndoToast } from '../../hooks/useUndoToast';
+import { showToast } from '../../store/toastActions';
 import { archiveTrigger, restoreTrigger } from '../../store/triggerActions';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
@@ -13,6 +14,7 @@ function ActiveTriggerActions({ id, label }: LabeledTrigger) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useAppStore();
+  const showUndoToast = useUndoToast();
   return (
     <View style={styles.actions}>
       <IconButton
@@ -27,10 +29,7 @@ function ActiveTriggerActions({ id, label }: LabeledTrigger) {
         accessibilityLabel={t('profile.triggers.archive', { label })}
         onPress={async () => {
           await archiveTrigger(store, id);
-          showToast(store, 'profile.triggers.archiveDone', {
-            undo: () => restoreTrigger(store, id),
-            timeoutMs: UNDO_TIMEOUT_MS,
-          });
+          showUndoToast('profile.triggers.archiveDone', { undo: () => restoreTrigger(store, id) });
         }}
       />
     </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_PREFERENCES, THEME_PREFERENCES } from '../../domain/model';
+import { countActiveFamilies } from '../../domain/notificationCount';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { usePermissionStatus } from '../../hooks/usePermissionStatus';
 import { savePreference } from '../../store/preferenceActions';
@@ -18,11 +19,7 @@ export function PreferencesSection() {
   const selectedLanguage = useAppState(({ profile }) => profile?.language ?? 'system');
   const selectedTheme = useAppState(selectTheme);
   const isPermitted = usePermissionStatus() === 'granted';
-  const enabledCount = useAppState(({ settings, notificationSettings }) =>
-    settings.areNotificationsOff || !isPermitted
-      ? 0
-      : notificationSettings.filter(({ enabled }) => enabled).length,
-  );
+  const enabledCount = useAppState((state) => countActiveFamilies(state, isPermitted));
   return (
     <>
       <SectionTitle title={t('profile.sections.preferences')} />

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { minutesInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
-import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
 import { getMinuteOfDay } from '../../domain/calendar';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppState } from '../../hooks/useAppStore';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { TodayOverview } from '../../store/todayQueries';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { HourAxis } from '../common/HourAxis';
 import { PressableControl } from '../common/PressableControl';
 import { SurfaceCard } from '../common/SurfaceCard';
 
-const AXIS_HOURS = [6, 12, 18];
 const MARKER_SIZE = 13;
 
 /** Today's entries on a 24-hour line: a dot per cigarette and a diamond per resisted craving. */
@@ -22,7 +20,6 @@ export function DayTimeline({ overview: { summary, entries } }: { overview: Toda
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { formatMinuteOfDay } = useFormatters();
   const timeZone = useAppState((state) => state.timeZone);
   const markers = [
     ...entries.cigarettes
@@ -57,20 +54,7 @@ export function DayTimeline({ overview: { summary, entries } }: { overview: Toda
             return <View key={id} style={[styles.marker, style, { left: `${percentage}%` }]} />;
           })}
         </View>
-        <View style={styles.axis}>
-          {AXIS_HOURS.map((hour) => (
-            <AppText
-              key={hour}
-              preset="micro"
-              color="textSecondary"
-              maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
-              isCentered
-              style={styles.axisLabel}
-            >
-              {formatMinuteOfDay(hour * minutesInHour)}
-            </AppText>
-          ))}
-        </View>
+        <HourAxis />
       </SurfaceCard>
     </PressableControl>
   );
@@ -107,6 +91,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.chartSuccess,
     transform: [{ rotate: '45deg' }],
   },
-  axis: { flexDirection: 'row', justifyContent: 'center' },
-  axisLabel: { width: '25%' },
 }));

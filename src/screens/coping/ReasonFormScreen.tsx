@@ -3,14 +3,15 @@ import { SentenceForm } from '../../components/coping/SentenceForm';
 import { reasonTextSchema } from '../../domain/coping';
 import { MAX_REASON_LENGTH } from '../../domain/limits';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { addReason, deleteReason, updateReason } from '../../store/copingActions';
-import { showToast, UNDO_TIMEOUT_MS } from '../../store/toastActions';
 
 /** Edits the reason in its parameters, or adds one. */
 export function ReasonFormScreen({ route }: RootScreenProps<'ReasonForm'>) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const showUndoToast = useUndoToast();
   const reason = route.params?.reason;
   return (
     <SentenceForm
@@ -27,7 +28,7 @@ export function ReasonFormScreen({ route }: RootScreenProps<'ReasonForm'>) {
           label: t('coping.reasons.delete'),
           onDelete: async () => {
             const undo = await deleteReason(store, reason);
-            showToast(store, 'coping.reasons.deleted', { undo, timeoutMs: UNDO_TIMEOUT_MS });
+            showUndoToast('coping.reasons.deleted', { undo });
           },
         }
       }

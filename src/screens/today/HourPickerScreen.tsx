@@ -4,8 +4,8 @@ import { BottomSheet } from '../../components/common/BottomSheet';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { HourGrid } from '../../components/today/HourGrid';
 import { listPastHours } from '../../domain/backdateHours';
+import { getBackfillRange } from '../../domain/backfill';
 import { addDays } from '../../domain/calendar';
-import { getFirstPlan } from '../../domain/quota';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useCigaretteConfirmation } from '../../hooks/useCigaretteConfirmation';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
@@ -16,13 +16,9 @@ export function HourPickerScreen() {
   const store = useAppStore();
   const confirmCigarette = useCigaretteConfirmation();
   const now = useCurrentMinute();
-  const { plans, todayKey, timeZone } = useAppState(({ plans, todayKey, timeZone }) => ({
-    plans,
-    todayKey,
-    timeZone,
-  }));
+  const { todayKey, timeZone } = useAppState(({ todayKey, timeZone }) => ({ todayKey, timeZone }));
   const [dayOffset, setDayOffset] = useState(0);
-  const hasYesterday = getFirstPlan(plans).startDate < todayKey;
+  const hasYesterday = useAppState((state) => getBackfillRange(state) !== null);
 
   return (
     <BottomSheet title={t('today.hourPicker.title')} subtitle={t('today.hourPicker.subtitle')}>

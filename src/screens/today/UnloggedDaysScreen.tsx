@@ -7,13 +7,14 @@ import { TextLink } from '../../components/common/TextLink';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { dismissUnloggedDays, markDaysSmokeFree } from '../../store/noticeActions';
-import { showToast, UNDO_TIMEOUT_MS } from '../../store/toastActions';
 
 export function UnloggedDaysScreen({ navigation, route }: RootScreenProps<'UnloggedDays'>) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const showUndoToast = useUndoToast();
   const closeScreen = useCloseScreen();
   const { formatLongDay } = useFormatters();
   const { dayKeys } = route.params;
@@ -21,11 +22,7 @@ export function UnloggedDaysScreen({ navigation, route }: RootScreenProps<'Unlog
 
   async function markAllSmokeFree(): Promise<void> {
     const { undo } = await markDaysSmokeFree(store, dayKeys);
-    showToast(store, 'today.unloggedDays.marked', {
-      messageValues: { count },
-      timeoutMs: UNDO_TIMEOUT_MS,
-      undo,
-    });
+    showUndoToast('today.unloggedDays.marked', { undo, messageValues: { count } });
     closeScreen();
   }
 

@@ -10,9 +10,9 @@ import { DayMetricsCard } from '../../components/entries/DayMetricsCard';
 import { canBackfillDay } from '../../domain/backfill';
 import type { DayEntry } from '../../domain/dayEntries';
 import type { DaySummary } from '../../domain/daySummary';
-import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useAppState } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRepositoryQuery } from '../../hooks/useRepositoryQuery';
+import { useStateQuery } from '../../hooks/useStateQuery';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { loadDayEntries, loadDaySummary } from '../../services/storage/trackingQueries';
 
@@ -42,18 +42,16 @@ function DayContent({ day, entries }: { day: DaySummary; entries: DayEntry[] }) 
 
 export function DayEntriesScreen({ navigation, route }: RootScreenProps<'DayEntries'>) {
   const { t } = useTranslation();
-  const store = useAppStore();
   const { formatLongDay } = useFormatters();
   const { dayKey } = route.params;
-  const todayKey = useAppState((state) => state.todayKey);
   const canBackfill = useAppState((state) => canBackfillDay(dayKey, state));
-  const query = useRepositoryQuery(
+  const query = useStateQuery(
     useCallback(
-      async (database) => ({
-        day: await loadDaySummary(database, { ...store.getState(), todayKey }, dayKey),
+      async (database, state) => ({
+        day: await loadDaySummary(database, state, dayKey),
         entries: await loadDayEntries(database, dayKey),
       }),
-      [store, dayKey, todayKey],
+      [dayKey],
     ),
   );
   const hasEntries = Boolean(query.data?.entries.length);
