@@ -6,7 +6,7 @@ function getIdentity(now: number): number {
   return now;
 }
 
-/** The current instant, renewed each minute after `originAt` while the screen is focused. */
+/** The current instant, updated each minute after `originAt` while the screen is focused. */
 export function useCurrentMinute(originAt = 0): number {
   const isPaused = !useIsFocused();
   return useClockValue(getIdentity, { intervalMs: millisecondsInMinute, originAt, isPaused });

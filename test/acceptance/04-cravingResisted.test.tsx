@@ -3,7 +3,7 @@ import { buildCraving } from '../support/entries';
 import { advanceTime, openTab, pressButton, renderApp } from '../support/renderApp';
 import { CRAVINGS_CHART, readChartDays } from '../support/tracking';
 
-test('holding on for 2:00 saves a resisted craving and raises today’s bar by 1', async () => {
+test('resisting for 2:00 saves a resisted craving and raises today’s bar by 1', async () => {
   const services = await renderApp({ cravings: [buildCraving('2026-03-10T09:00+01:00')] });
   await openTab('Tracking');
   expect(readChartDays(CRAVINGS_CHART)).toEqual([

@@ -19,7 +19,7 @@ test('the button of the banner opens the system settings', async () => {
   expect(device.openSettingsCount).toBe(1);
 });
 
-test('the banner goes when the user returns with the permission granted', async () => {
+test('the banner is hidden when the user returns with the permission granted', async () => {
   const services = await openNotificationSettings({ permission: 'denied' });
 
   services.scheduler.permission = 'granted';

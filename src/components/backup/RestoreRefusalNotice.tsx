@@ -3,7 +3,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { RestoreRefusal } from '../../store/backupActions';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
 
-/** Names the cause of a refusal, and announces it. */
+/** Shows and announces the cause of a refusal. */
 export function RestoreRefusalNotice({ result }: { result: RestoreRefusal }) {
   const { t } = useTranslation();
   const title = t(`backup.refusals.${result.refusal}.title`);

@@ -7,7 +7,7 @@ interface CrashRecoveryBoundaryProps {
   children: ReactNode;
 }
 
-/** Replaces `children` with a recovery screen after a render error. A retry mounts them anew. */
+/** Replaces `children` with a recovery screen after a render error. A retry remounts them. */
 export class CrashRecoveryBoundary extends Component<CrashRecoveryBoundaryProps> {
   override state = { hasCrashed: false };
 

@@ -5,7 +5,7 @@ import type { ColorName } from '../../constants/colors';
 import { useAppStore } from '../../hooks/useAppStore';
 import { AppText } from './AppText';
 
-/** A screen reader ignores a focus request for a view that is still sliding in. */
+/** A screen reader ignores a focus request for a view during its entry transition. */
 const FOCUS_DELAY_MS = 400;
 /** A title is already large; at this scale its longest word still fits a 320 pt screen. */
 const MAX_FONT_SCALE = 1.4;

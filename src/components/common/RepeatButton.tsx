@@ -12,25 +12,25 @@ interface RepeatButtonProps {
   onPress: () => void;
 }
 
-/** Calls `onPress` on a press, and repeatedly while it is held. */
+/** Calls `onPress` on a press, and repeatedly during a long press. */
 export function RepeatButton({ onPress, ...buttonProps }: RepeatButtonProps) {
-  const [isHeld, setIsHeld] = useState(false);
+  const [isLongPressed, setIsLongPressed] = useState(false);
   const repeatPress = useEffectEvent(onPress);
   useEffect(() => {
-    if (!isHeld) {
+    if (!isLongPressed) {
       return;
     }
     const intervalId = setInterval(() => repeatPress(), REPEAT_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [isHeld]);
+  }, [isLongPressed]);
 
   return (
     <IconButton
       {...buttonProps}
       variant="soft"
       onPress={onPress}
-      onLongPress={() => setIsHeld(true)}
-      onPressOut={() => setIsHeld(false)}
+      onLongPress={() => setIsLongPressed(true)}
+      onPressOut={() => setIsLongPressed(false)}
       style={styles.button}
     />
   );

@@ -13,7 +13,7 @@ interface TextLinkProps {
   color?: ColorName;
 }
 
-/** A quiet action: text only, with a full-size target. */
+/** A text-only button for a secondary action, with a full-size target. */
 export function TextLink({
   label,
   accessibilityLabel = label,

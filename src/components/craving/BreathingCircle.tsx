@@ -21,7 +21,7 @@ const SIZE_RANGE = { min: 150, max: 330 };
 const RESERVED_HEIGHT = 400;
 const EXHALED_SCALE = 0.74;
 
-/** Scales on the UI thread from the clock, so it stays in step with the cue after the background. */
+/** Scales on the UI thread from the clock, so it stays synchronized with the cue after a resume. */
 function AnimatedCircle({ endAt, size }: { endAt: number; size: number }) {
   const expansion = useSharedValue(0);
   useFrameCallback(() => expansion.set(getBreathExpansion(endAt, Date.now())));
@@ -43,7 +43,7 @@ function getCuePreset(size: number) {
   return size < 280 ? 'bodyStrong' : 'heading';
 }
 
-/** Names the phase, and marks its start with a haptic and an announcement. */
+/** Shows the phase, and marks its start with a haptic and an announcement. */
 function BreathCue({ endAt, size }: { endAt: number; size: number }) {
   const { t } = useTranslation();
   const { device } = useAppStore().services;

@@ -42,7 +42,7 @@ export function StatusTile({ status, dayNumber }: { status: CalendarStatus; dayN
   );
 }
 
-/** A logged day opens its entries, and an unlogged one opens Catch-up. */
+/** A logged day opens its entries, and an unlogged one opens the backfill form. */
 export function CalendarCell({ day }: { day: CalendarDay | null }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -19,12 +19,12 @@ import { CalendarCell, StatusTile } from './CalendarCell';
 const MIN_CARD_WIDTH = daysInWeek * MIN_TARGET_SIZE + 2;
 const LEGEND_STATUSES = ['withinQuota', 'overQuota', 'unlogged'] as const;
 
-/** Gives up the card's padding, then the screen's gutters, to keep the cells 44 pt wide. */
+/** Reduces the card's padding, then the screen's gutters, to keep the cells 44 pt wide. */
 function useCardLayout(): ViewStyle {
-  const sideSpace = (useWindowDimensions().width - MIN_CARD_WIDTH) / 2 - SCREEN_GUTTER;
-  return sideSpace < 0
+  const horizontalMargin = (useWindowDimensions().width - MIN_CARD_WIDTH) / 2 - SCREEN_GUTTER;
+  return horizontalMargin < 0
     ? styles.edgeToEdge
-    : { paddingHorizontal: Math.min(sideSpace, SPACING_SCALE.sm) };
+    : { paddingHorizontal: Math.min(horizontalMargin, SPACING_SCALE.sm) };
 }
 
 function WeekdayHeader({ monthStart }: { monthStart: DayKey }) {
@@ -80,12 +80,12 @@ export const QuotaCalendar = memo(function QuotaCalendar(props: QuotaCalendarPro
   const { formatMonth } = useFormatters();
   const cardLayout = useCardLayout();
 
-  function canMoveBy(monthCount: number): boolean {
+  function canShiftMonth(monthCount: number): boolean {
     const newMonthStart = addMonths(monthStart, monthCount);
     return newMonthStart >= monthRange.startDay && newMonthStart <= monthRange.endDay;
   }
 
-  function moveBy(monthCount: number): void {
+  function shiftMonth(monthCount: number): void {
     const newMonthStart = addMonths(monthStart, monthCount);
     props.onMonthChange(newMonthStart);
     device.announceText(formatMonth(newMonthStart));
@@ -101,15 +101,15 @@ export const QuotaCalendar = memo(function QuotaCalendar(props: QuotaCalendarPro
           icon="chevron-back"
           variant="plain"
           accessibilityLabel={t('insights.calendar.previousMonth')}
-          disabled={!canMoveBy(-1)}
-          onPress={() => moveBy(-1)}
+          disabled={!canShiftMonth(-1)}
+          onPress={() => shiftMonth(-1)}
         />
         <IconButton
           icon="chevron-forward"
           variant="plain"
           accessibilityLabel={t('insights.calendar.nextMonth')}
-          disabled={!canMoveBy(1)}
-          onPress={() => moveBy(1)}
+          disabled={!canShiftMonth(1)}
+          onPress={() => shiftMonth(1)}
         />
       </View>
       <WeekdayHeader monthStart={monthStart} />
@@ -130,14 +130,17 @@ export const QuotaCalendar = memo(function QuotaCalendar(props: QuotaCalendarPro
         <CalendarLegend totals={totals} />
       )}
       <View style={styles.yearLinks}>
-        {canMoveBy(-monthsInYear) && (
+        {canShiftMonth(-monthsInYear) && (
           <TextLink
             label={t('insights.calendar.previousYear')}
-            onPress={() => moveBy(-monthsInYear)}
+            onPress={() => shiftMonth(-monthsInYear)}
           />
         )}
-        {canMoveBy(monthsInYear) && (
-          <TextLink label={t('insights.calendar.nextYear')} onPress={() => moveBy(monthsInYear)} />
+        {canShiftMonth(monthsInYear) && (
+          <TextLink
+            label={t('insights.calendar.nextYear')}
+            onPress={() => shiftMonth(monthsInYear)}
+          />
         )}
       </View>
     </SurfaceCard>

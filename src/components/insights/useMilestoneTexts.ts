@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Milestone } from '../../domain/milestones';
 import { useFormatters } from '../../hooks/useFormatters';
 
-/** Returns the function that words a milestone. `label` joins its title and its status. */
+/** Returns the function that formats the texts of a milestone. `label` joins its title and its status. */
 export function useMilestoneTexts() {
   const { t } = useTranslation();
   const { formatDecimal, formatMoney, formatWholeMoney } = useFormatters();

@@ -7,7 +7,7 @@ import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 
-/** Tells on which day "every 2 days" or "weekly" falls. */
+/** Shows the next delivery day of an "every 2 days" or "weekly" frequency. */
 export function NextDeliveryCaption({ setting }: { setting: NotificationSetting }) {
   const { t } = useTranslation();
   const { formatWeekday, formatDayAndMonth } = useFormatters();

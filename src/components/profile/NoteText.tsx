@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import { AppText } from '../common/AppText';
 
-/** A remark between two cards. */
+/** A caption between two cards. */
 export function NoteText({ text }: { text: string }) {
   return (
     <AppText preset="caption" color="textSecondary" style={styles.note}>

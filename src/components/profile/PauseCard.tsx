@@ -11,7 +11,7 @@ import { ButtonRow } from '../common/ButtonRow';
 import { IconParagraph } from '../common/IconParagraph';
 import { SurfaceCard } from '../common/SurfaceCard';
 
-/** "Hold my goal". Its buttons act at once, independently of the plan form around it. */
+/** Pauses or resumes the plan. Its buttons write immediately, independently of the plan form around it. */
 export function PauseCard() {
   const { t } = useTranslation();
   const store = useAppStore();

@@ -107,7 +107,7 @@ describe('the discard confirmation', () => {
   test('opens for a typed trigger name', async () => {
     await renderApp();
     await openTab('Profile');
-    await pressButton(/^(My t|T)riggers/);
+    await pressButton(/^Triggers/);
     await pressButton(/^Add/);
     await enterText('Name', 'Driving');
     await pressButton('Close');

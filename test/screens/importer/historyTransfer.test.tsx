@@ -13,7 +13,7 @@ import {
 const TIMED_TEXT = 'Date,Time,Trigger\n2026-02-20,8:00,Bus\n2026-03-10,9:00,Work';
 const AMBIGUOUS_TEXT = 'Date;Cigarettes\n01/02/2026;4';
 
-/** Presses a control and waits out the delay in which its progress is drawn. */
+/** Presses a control and advances past the delay in which its progress is rendered. */
 async function startTask(name: string, role = 'button'): Promise<void> {
   await pressControl(role, name);
   await advanceTime(100);

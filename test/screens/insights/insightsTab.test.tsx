@@ -66,7 +66,7 @@ test('is translated into French', async () => {
   expect(screen.getByText('3 nouvelles étapes franchies')).toBeOnTheScreen();
 });
 
-test('words a week above the baseline neutrally', async () => {
+test('describes a week above the baseline neutrally', async () => {
   await openInsights({ ...TWO_WEEKS, cigarettes: buildDays('2026-03-07', '2026-03-09', 23) });
 
   expect(screen.getByText('23 a day')).toBeOnTheScreen();
@@ -105,7 +105,7 @@ describe('the calendar', () => {
     expect(getHeading('Monday 9 March')).toBeOnTheScreen();
   });
 
-  test('opens Catch-up on an unlogged day, and shows the saved count', async () => {
+  test('opens the backfill form on an unlogged day, and shows the saved count', async () => {
     await openInsights();
 
     await pressButton('Tuesday 3 March, not logged, catch up');
@@ -160,7 +160,7 @@ describe('the calendar', () => {
 });
 
 describe('milestones', () => {
-  test('several reached at once are one acknowledgement, which does not come back', async () => {
+  test('several reached at once are one acknowledgement, which is shown once', async () => {
     const services = await openInsights();
     expect(
       screen.getByText('20 cigarettes avoided €25 saved 3 days within goal'),

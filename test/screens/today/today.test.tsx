@@ -74,7 +74,7 @@ describe('the card for unlogged days', () => {
     return services;
   }
 
-  test('opens Catch-up on the chosen date', async () => {
+  test('opens the backfill form on the chosen date', async () => {
     await openUnloggedDays();
     await pressButton('Sunday 8 March, Catch up');
     expect(screen.getByRole('button', { name: 'Day, Sunday 8 March' })).toBeOnTheScreen();
@@ -115,7 +115,7 @@ describe('the card for unlogged days', () => {
 describe('the card for an ended plan', () => {
   const profile = { startDate: '2026-01-13', targetPerDay: 5 };
 
-  test('goes away when the goal is kept', async () => {
+  test('is removed when the target is kept', async () => {
     await renderApp({ profile });
     await pressButton('Keep this goal');
     expect(screen.queryByText('You have reached the end of your plan')).not.toBeOnTheScreen();
@@ -159,7 +159,7 @@ describe('the offer of a slower pace', () => {
     expect(screen.getByRole('adjustable', { name: 'Plan length' })).toBeOnTheScreen();
   });
 
-  test('gives way to the next card when it is declined', async () => {
+  test('is replaced by the next card when it is declined', async () => {
     await renderApp(overQuotaLog);
     expect(screen.queryByText('2 days not logged')).not.toBeOnTheScreen();
 

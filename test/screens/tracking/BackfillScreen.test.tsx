@@ -34,7 +34,7 @@ function getCountField() {
   return screen.getByLabelText(`Type a number: ${COUNT_LABEL}`);
 }
 
-test('an unlogged day opens Catch-up on itself, and then lists the count and triggers', async () => {
+test('an unlogged day opens its backfill form, and then lists the count and triggers', async () => {
   await renderApp({ profile: { startDate: '2026-03-05' }, ...LOGGED_YESTERDAY });
   await openTab('Tracking');
   await pressButton('Saturday 7 March, Not logged');
@@ -135,7 +135,7 @@ test('a failed replacement shows the toast, keeps the confirmation and the old e
   expect((await readEntries()).cigarettes).toEqual(LOGGED_YESTERDAY.cigarettes);
 });
 
-test('the first day explains that there is nothing to catch up', async () => {
+test('the first day explains that there is no day to backfill', async () => {
   await openBackfill({ profile: {}, cigarettes: buildCigarettes(1, '2026-03-10T10:00+01:00') });
 
   expect(screen.getByRole('heading', { name: 'Nothing to catch up yet' })).toBeOnTheScreen();

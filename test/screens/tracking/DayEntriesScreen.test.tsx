@@ -105,7 +105,7 @@ test('a cigarette takes a new time and new triggers', async () => {
   expect(queryRow('Cigarette, Alcohol, 21:05')).toBeOnTheScreen();
 });
 
-test('re-tagging keeps the exact instant', async () => {
+test('updating the triggers keeps the exact instant', async () => {
   const { readEntries } = await openYesterday();
   await pressButton(CIGARETTE_ROW);
 
@@ -145,7 +145,7 @@ test('a future time is an inline error and is not saved', async () => {
   expect((await readEntries()).cigarettes[0]).toEqual(cigarette);
 });
 
-test('a backfilled group is re-tagged as a whole', async () => {
+test('the triggers of a backfilled group are updated together', async () => {
   await openYesterday();
   await pressButton(GROUP_ROW);
 
@@ -186,7 +186,7 @@ test('deleting the mark of a smoke-free day makes it unlogged', async () => {
   expect(screen.queryByLabelText(/^Saved:/)).not.toBeOnTheScreen();
 });
 
-test('a day before the plan has its count, and no quota, savings or Catch-up', async () => {
+test('a day before the plan has its count, and no quota, savings or backfill', async () => {
   await openYesterday({ ...YESTERDAY_ROWS, profile: {} });
 
   expect(screen.getByLabelText('Smoked: 13')).toBeOnTheScreen();

@@ -48,7 +48,7 @@ describe('without an entry', () => {
     expect(getTab('Today')).toBeSelected();
   });
 
-  test('Catch-up is offered once a past day exists', async () => {
+  test('backfill is offered once a past day exists', async () => {
     await openTracking({ profile: { startDate: '2026-03-09' } });
 
     expect(screen.getByRole('button', { name: 'Catch up a day' })).toBeOnTheScreen();
