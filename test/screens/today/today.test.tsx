@@ -156,7 +156,7 @@ describe('the offer of a slower pace', () => {
   test('opens the plan form', async () => {
     await renderApp(overQuotaLog);
     await pressButton('Slow my plan');
-    expect(screen.getByRole('adjustable', { name: 'Plan length' })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: 'Weeks from today' })).toBeOnTheScreen();
   });
 
   test('is replaced by the next card when it is declined', async () => {
