@@ -1,24 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CommittedChange } from '../store/commit';
+import type { AppStore } from '../store/createAppStore';
 import { showErrorToast, showToast } from '../store/toastActions';
 import { useAppStore } from './useAppStore';
 
+/** Resolves once the queries that the last commit started have ended and been drawn. */
+async function waitForScreenUpdate(store: AppStore): Promise<void> {
+  await store.services.repository.runQuery(() => Promise.resolve());
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+}
+
 /**
- * Returns what follows a logged cigarette: a haptic, the toast and the Trigger sheet, which
- * replaces any other sheet or modal. A change without a cigarette means that the day is full.
+ * Returns what follows a logged cigarette: a haptic, the new count, then the toast and the Trigger
+ * sheet, which replaces any other sheet or modal. The sheet comes last because it takes longer to
+ * render than the count. A change without a cigarette means that the daily limit is reached.
  */
-export function useCigaretteConfirmation(): (committedChange: CommittedChange) => void {
+export function useCigaretteConfirmation(): (committedChange: CommittedChange) => Promise<void> {
   const store = useAppStore();
   const navigation = useNavigation();
-  return ({ change, undo }) => {
+  const closeModals = () => navigation.navigate('Tabs', undefined, { pop: true });
+
+  return async ({ change, undo }) => {
     const cigarette = change.added?.cigarettes?.[0];
-    navigation.navigate('Tabs', undefined, { pop: true });
     if (!cigarette) {
       showErrorToast(store, 'errors.rules.dailyLimit');
+      closeModals();
       return;
     }
     store.services.device.playHaptic('light');
+    await waitForScreenUpdate(store);
     showToast(store, 'today.cigaretteRecorded', { undo });
+    closeModals();
     navigation.navigate('TriggerSheet', { cigaretteId: cigarette.id });
   };
 }

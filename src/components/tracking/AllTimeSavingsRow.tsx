@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { useAllTimeSavings } from '../../hooks/useAllTimeSavings';
+import { useDeferredQuery } from '../../hooks/useDeferredQuery';
 import { useFormatters } from '../../hooks/useFormatters';
+import { loadAllTimeSavingsCents } from '../../services/storage/trackingQueries';
 import { AppText } from '../common/AppText';
 
-export const AllTimeSavingsRow = memo(function AllTimeSavingsRow({ version }: { version: string }) {
+export const AllTimeSavingsRow = memo(function AllTimeSavingsRow() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney } = useFormatters();
-  const savedCents = useAllTimeSavings(version);
+  const savedCents = useDeferredQuery(loadAllTimeSavingsCents).data;
   const label = t('tracking.savings.allTime');
   const value = savedCents === undefined ? '…' : formatMoney(savedCents);
   return (

@@ -3,7 +3,7 @@ import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { listCumulativeSavingsCents } from '../../domain/rangeTotals';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { VersionedOverview } from '../../hooks/useTrackingOverview';
+import type { TrackingOverview } from '../../services/storage/trackingQueries';
 import { ChartCard } from '../charts/ChartCard';
 import { buildAreaPath, buildLinePath } from '../charts/chartPaths';
 import { listAxisTicks, type ChartScale } from '../charts/chartScale';
@@ -13,11 +13,11 @@ import { AllTimeSavingsRow } from './AllTimeSavingsRow';
 const CENTS_PER_UNIT = 100;
 const DOT_RADIUS = 4;
 
-export function SavingsCard({ overview }: { overview: VersionedOverview }) {
+export function SavingsCard({ overview }: { overview: TrackingOverview }) {
   const { t } = useTranslation();
   const { chartSuccess } = useColorTokens();
   const { formatMoney, formatWholeMoney, formatDecimal } = useFormatters();
-  const { days, totals, version } = overview;
+  const { days, totals } = overview;
   const cumulativeCents = listCumulativeSavingsCents(days);
 
   const renderSeries = (scale: ChartScale) => (
@@ -74,7 +74,7 @@ export function SavingsCard({ overview }: { overview: VersionedOverview }) {
         }
         renderSeries={renderSeries}
       />
-      <AllTimeSavingsRow version={version} />
+      <AllTimeSavingsRow />
     </ChartCard>
   );
 }

@@ -7,7 +7,7 @@ import type { DaySummary } from '../../domain/daySummary';
 import { rankTriggers, type RankedTrigger } from '../../domain/triggers';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLabeledTriggers } from '../../hooks/useLabeledTriggers';
-import type { VersionedOverview } from '../../hooks/useTrackingOverview';
+import type { TrackingOverview } from '../../services/storage/trackingQueries';
 import { CardSegment } from '../common/CardSegment';
 import { SectionTitle } from '../common/SectionTitle';
 import { DayRow } from './DayRow';
@@ -48,7 +48,7 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>) {
 }
 
 function buildListItems(
-  { days, triggerCounts }: VersionedOverview,
+  { days, triggerCounts }: TrackingOverview,
   ranking: RankedTrigger[],
 ): ListItem[] {
   return [
@@ -66,7 +66,7 @@ function buildListItems(
 }
 
 /** The rows are below the charts and off screen, so they follow `overview` in a deferred render. */
-function useListItems(overview: VersionedOverview): ListItem[] {
+function useListItems(overview: TrackingOverview): ListItem[] {
   const deferredOverview = useDeferredValue(overview);
   const triggers = useLabeledTriggers();
   const { compareLabels } = useFormatters();

@@ -43,7 +43,7 @@ function CravingSession({ onResisted }: { onResisted: () => void }) {
   async function saveOutcome(outcome: Craving['outcome']): Promise<void> {
     const committedChange = await logCraving(store, { startedAt, durationSec, outcome });
     if (outcome === 'smoked') {
-      confirmCigarette(committedChange);
+      await confirmCigarette(committedChange);
     } else {
       store.services.device.playHaptic('success');
       onResisted();

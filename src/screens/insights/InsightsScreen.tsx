@@ -10,9 +10,9 @@ import { QuotaCalendar } from '../../components/insights/QuotaCalendar';
 import { TopTriggerCard } from '../../components/insights/TopTriggerCard';
 import { WeekComparisonCard } from '../../components/insights/WeekComparisonCard';
 import type { DayKey } from '../../domain/model';
-import { useMilestones } from '../../hooks/useMilestones';
+import { useDeferredQuery } from '../../hooks/useDeferredQuery';
 import { useStateQuery } from '../../hooks/useStateQuery';
-import { loadCalendarPage, loadInsightsOverview } from '../../store/insightsQueries';
+import { loadCalendarPage, loadInsightsOverview, loadMilestones } from '../../store/insightsQueries';
 
 function InsightsContent() {
   // Undefined follows the current month.
@@ -22,7 +22,7 @@ function InsightsContent() {
     useCallback((database, state) => loadCalendarPage(database, state, monthStart), [monthStart]),
   );
   // Declared last, so that the all-time query is queued after the two others.
-  const milestones = useMilestones();
+  const milestones = useDeferredQuery(loadMilestones);
 
   if (!overview.data) {
     const retryQueries = () => [overview, calendar, milestones].forEach(({ retry }) => retry());

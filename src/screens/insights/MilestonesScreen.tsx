@@ -9,7 +9,8 @@ import { SectionTitle } from '../../components/common/SectionTitle';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { MilestoneItem } from '../../components/insights/MilestoneItem';
 import { MILESTONE_METRICS, type Milestone } from '../../domain/milestones';
-import { useMilestones } from '../../hooks/useMilestones';
+import { useDeferredQuery } from '../../hooks/useDeferredQuery';
+import { loadMilestones } from '../../store/insightsQueries';
 
 function MilestoneSections({ milestones }: { milestones: Milestone[] }) {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ function MilestoneSections({ milestones }: { milestones: Milestone[] }) {
 
 export function MilestonesScreen() {
   const { t } = useTranslation();
-  const query = useMilestones();
+  const query = useDeferredQuery(loadMilestones);
   return (
     <ScreenFrame header={<ScreenHeader title={t('insights.milestones.title')} />}>
       {query.data ? <MilestoneSections milestones={query.data} /> : <QueryFallback query={query} />}

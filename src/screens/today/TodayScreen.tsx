@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { DayTimeline } from '../../components/today/DayTimeline';
@@ -10,15 +10,19 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useStateQuery } from '../../hooks/useStateQuery';
 import { loadTodayOverview, type TodayOverview } from '../../store/todayQueries';
 
-function TodayCards({ overview }: { overview: TodayOverview }) {
+const MemoizedDayTimeline = memo(DayTimeline);
+
+const TodayCards = memo(function TodayCards({ overview }: { overview: TodayOverview }) {
+  // The count is what a tap waits for, so the timeline follows in a later render.
+  const deferredOverview = useDeferredValue(overview);
   return (
     <>
       <QuotaCard overview={overview} />
       {overview.notice && <TodayNoticeCard notice={overview.notice} quota={overview.quota} />}
-      <DayTimeline overview={overview} />
+      <MemoizedDayTimeline overview={deferredOverview} />
     </>
   );
-}
+});
 
 /** A separate component, so that a new count renders neither the header nor the actions. */
 function TodayContent() {

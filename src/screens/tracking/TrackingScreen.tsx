@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/common/ActionButton';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
@@ -10,13 +10,14 @@ import { TrackingList } from '../../components/tracking/TrackingList';
 import { getBackfillRange } from '../../domain/backfill';
 import type { RangeDayCount } from '../../domain/rangeTotals';
 import { useAppState } from '../../hooks/useAppStore';
-import { useTrackingOverview } from '../../hooks/useTrackingOverview';
+import { useStateQuery } from '../../hooks/useStateQuery';
+import { loadTrackingOverview } from '../../services/storage/trackingQueries';
 
 export function TrackingScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [rangeDayCount, setRangeDayCount] = useState<RangeDayCount>(7);
-  const query = useTrackingOverview(rangeDayCount);
+  const query = useStateQuery(useCallback((database, state) => loadTrackingOverview(database, state, rangeDayCount), [rangeDayCount]));
   const hasPastDay = useAppState(getBackfillRange) !== null;
 
   if (query.data?.hasEntries) {

@@ -23,6 +23,8 @@ const CONNECTION_PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  -- 32 MB at most, which holds ten years of entries. The default is 2 MB.
+  PRAGMA cache_size = -32000;
 `;
 
 async function runInTransaction<Result>(

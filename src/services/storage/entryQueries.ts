@@ -31,22 +31,12 @@ export async function selectCigarette(
 export async function selectEntries(database: SqlDatabase, range: DayRange): Promise<EntrySet> {
   const rangeClause = 'WHERE dayKey BETWEEN ? AND ?';
   const bounds = [range.startDay, range.endDay];
-  const smokeFreeRows = await database.selectRows<{ dayKey: DayKey }>(
-    `SELECT dayKey FROM smokeFreeDays ${rangeClause} ORDER BY dayKey`,
-    bounds,
-  );
-  return {
-    cigarettes: await selectCigarettes(
-      database,
-      `${rangeClause} ORDER BY dayKey, smokedAt, id`,
-      bounds,
-    ),
-    cravings: await database.selectRows<Craving>(
-      `SELECT * FROM cravings ${rangeClause} ORDER BY dayKey, startedAt, id`,
-      bounds,
-    ),
-    smokeFreeDays: smokeFreeRows.map(({ dayKey }) => dayKey),
-  };
+  const [cigarettes, cravings, smokeFreeRows] = await Promise.all([
+    selectCigarettes(database, `${rangeClause} ORDER BY dayKey, smokedAt, id`, bounds),
+    database.selectRows<Craving>(`SELECT * FROM cravings ${rangeClause} ORDER BY dayKey, startedAt, id`, bounds),
+    database.selectRows<{ dayKey: DayKey }>(`SELECT dayKey FROM smokeFreeDays ${rangeClause} ORDER BY dayKey`, bounds),
+  ]);
+  return { cigarettes, cravings, smokeFreeDays: smokeFreeRows.map(({ dayKey }) => dayKey) };
 }
 
 /** The latest cigarette up to `todayKey`. */
