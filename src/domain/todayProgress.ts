@@ -9,6 +9,10 @@ export function getGreetingKey(minuteOfDay: number): 'morning' | 'afternoon' | '
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
+export function isZeroQuotaMet(smokedCount: number, quota: number): boolean {
+  return quota === 0 && smokedCount === 0;
+}
+
 /** The fractions of a turn, from 0 to 1, for the count within the quota and for the excess. */
 export function computeRingFractions(smokedCount: number, quota: number) {
   // With a quota of 0, each cigarette adds a tenth of a turn to the excess.

@@ -113,6 +113,15 @@ test('an announcement waits for the current one', () => {
 });
 
 test.each([
+  [false, 3000],
+  [true, 15_000],
+])('with the screen reader set to %s, a 3 s timeout becomes %i ms', async (isEnabled, expected) => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(isEnabled);
+  await createExpoDevice().getRecommendedTimeout(3000);
+  expect(AccessibilityInfo.getRecommendedTimeoutMillis).toHaveBeenCalledWith(expected);
+});
+
+test.each([
   ['system', 'unspecified'],
   ['dark', 'dark'],
 ] as const)('the theme %s sets the native colour scheme %s', (theme, expected) => {

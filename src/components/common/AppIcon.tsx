@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import type { ColorName } from '../../constants/colors';
 import { useColorTokens } from '../../hooks/useColorTokens';
 
@@ -11,7 +12,7 @@ interface AppIconProps {
 }
 
 /** Decorative: the text or the control beside it carries the meaning. */
-export function AppIcon({ name, size = 20, color = 'text' }: AppIconProps) {
+export const AppIcon = memo(function AppIcon({ name, size = 20, color = 'text' }: AppIconProps) {
   const colors = useColorTokens();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

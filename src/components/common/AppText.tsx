@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { TEXT_PRESETS, type TextPreset } from '../../constants/typography';
@@ -12,7 +13,8 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-export function AppText({
+/** Memoized, because most texts of a screen stay the same when its figures change. */
+export const AppText = memo(function AppText({
   preset = 'body',
   color = 'text',
   isCentered = false,
@@ -26,7 +28,7 @@ export function AppText({
     tabular: isTabular,
   });
   return <Text style={[textStyles, { color: colors[color] }, style]} {...textProps} />;
-}
+});
 
 const styles = StyleSheet.create({
   ...TEXT_PRESETS,

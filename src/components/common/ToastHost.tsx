@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OVERLAY_SHADOW } from '../../constants/colors';
 import { BUTTON_HEIGHT, CONTENT_COLUMN, CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
@@ -12,6 +12,11 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
 import { TextLink } from './TextLink';
+
+/** Leaves the header's Back button and action free. */
+const TOP_OFFSET = 66;
+/** A toast covers content, so it grows less than other text. */
+const MAX_FONT_SCALE = 1.4;
 
 function ToastCard({ toast }: { toast: Toast }) {
   const { t } = useTranslation();
@@ -31,13 +36,26 @@ function ToastCard({ toast }: { toast: Toast }) {
 
   return (
     <FadeInView startOffset={-SPACING_SCALE.lg} style={styles.card}>
+      {/* A tap outside Undo uncovers the content. A screen reader reaches that content anyway. */}
+      <Pressable
+        testID="toastDismissal"
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => hideToast(store, toast)}
+        style={styles.dismissal}
+      />
       <AppIcon
         name={kind === 'error' ? 'alert-circle' : 'checkmark-circle'}
         size={24}
         color={kind === 'error' ? 'warning' : 'success'}
       />
       <View style={styles.content}>
-        <AppText role="alert" preset="bodyStrong" style={styles.message}>
+        <AppText
+          role="alert"
+          preset="bodyStrong"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {undo && (
@@ -61,7 +79,7 @@ export function ToastHost() {
   const toast = useAppState((state) => state.toast);
   return (
     toast && (
-      <View style={[styles.host, { top: insets.top + SPACING_SCALE.sm }]}>
+      <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
         <ToastCard toast={toast} />
       </View>
     )
@@ -84,11 +102,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: {
     flex: 1,
+    pointerEvents: 'box-none',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING_SCALE.sm,
   },
-  message: { paddingVertical: SPACING_SCALE.md },
+  dismissal: { position: 'absolute', inset: 0 },
+  message: { paddingVertical: SPACING_SCALE.md, pointerEvents: 'none' },
 }));

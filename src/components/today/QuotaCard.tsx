@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
+import { isOverQuota } from '../../domain/daySummary';
+import { isZeroQuotaMet } from '../../domain/todayProgress';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { TodayOverview } from '../../store/todayQueries';
 import { Divider } from '../common/Divider';
@@ -19,10 +21,10 @@ export function QuotaCard({ overview }: { overview: TodayOverview }) {
     <SurfaceCard style={styles.card}>
       <QuotaRing smokedCount={smokedCount} quota={quota} />
       <View style={styles.statuses}>
-        {smokedCount > quota && (
+        {isOverQuota(overview.summary) && (
           <StatusPill icon="moon-outline" tone="warning" text={t('today.overQuota')} />
         )}
-        {quota === 0 && smokedCount === 0 && (
+        {isZeroQuotaMet(smokedCount, quota) && (
           <StatusPill icon="leaf-outline" tone="success" text={t('today.zeroQuota')} />
         )}
         {lastSmokedAt !== null && <TimeSincePill lastSmokedAt={lastSmokedAt} />}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { FIXED_SHAPE_FONT_SCALE, FONT_FAMILIES } from '../../constants/typography';
-import { computeRingFractions } from '../../domain/todayProgress';
+import { computeRingFractions, isZeroQuotaMet } from '../../domain/todayProgress';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { AppText } from '../common/AppText';
@@ -61,7 +61,7 @@ export function QuotaRing({ smokedCount, quota }: { smokedCount: number; quota: 
           cy={CENTER}
           r={RADIUS}
           fill="none"
-          stroke={quota === 0 && smokedCount === 0 ? colors.successSoft : colors.surfaceMuted}
+          stroke={isZeroQuotaMet(smokedCount, quota) ? colors.successSoft : colors.surfaceMuted}
           strokeWidth={STROKE_WIDTH}
         />
         {withinFraction > 0 && <RingArc fraction={withinFraction} stroke="url(#quotaRing)" />}

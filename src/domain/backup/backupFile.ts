@@ -11,7 +11,10 @@ const FORMAT_VERSION = 1;
 const FILE_SIGNATURE = `{"format":"${FORMAT_NAME}"`;
 const SIGNATURE_SEARCH_LENGTH = 100;
 
-export const backupHeaderSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.unknown() });
+export const backupHeaderSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  version: z.unknown(),
+});
 
 /** Each `refusal` has a user message under `backup.refusals` in the translations. */
 export type BackupRefusal =

@@ -12,7 +12,11 @@ import { WeekComparisonCard } from '../../components/insights/WeekComparisonCard
 import type { DayKey } from '../../domain/model';
 import { useDeferredQuery } from '../../hooks/useDeferredQuery';
 import { useStateQuery } from '../../hooks/useStateQuery';
-import { loadCalendarPage, loadInsightsOverview, loadMilestones } from '../../store/insightsQueries';
+import {
+  loadCalendarPage,
+  loadInsightsOverview,
+  loadMilestones,
+} from '../../store/insightsQueries';
 
 function InsightsContent() {
   // Undefined follows the current month.

@@ -12,14 +12,17 @@ import { loadTodayOverview, type TodayOverview } from '../../store/todayQueries'
 
 const MemoizedDayTimeline = memo(DayTimeline);
 
+/** The count is what a tap waits for, so the timeline follows in a later render. */
+function DeferredDayTimeline({ overview }: { overview: TodayOverview }) {
+  return <MemoizedDayTimeline overview={useDeferredValue(overview)} />;
+}
+
 const TodayCards = memo(function TodayCards({ overview }: { overview: TodayOverview }) {
-  // The count is what a tap waits for, so the timeline follows in a later render.
-  const deferredOverview = useDeferredValue(overview);
   return (
     <>
       <QuotaCard overview={overview} />
       {overview.notice && <TodayNoticeCard notice={overview.notice} quota={overview.quota} />}
-      <MemoizedDayTimeline overview={deferredOverview} />
+      <DeferredDayTimeline overview={overview} />
     </>
   );
 });

@@ -17,7 +17,12 @@ export function TrackingScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [rangeDayCount, setRangeDayCount] = useState<RangeDayCount>(7);
-  const query = useStateQuery(useCallback((database, state) => loadTrackingOverview(database, state, rangeDayCount), [rangeDayCount]));
+  const query = useStateQuery(
+    useCallback(
+      (database, state) => loadTrackingOverview(database, state, rangeDayCount),
+      [rangeDayCount],
+    ),
+  );
   const hasPastDay = useAppState(getBackfillRange) !== null;
 
   if (query.data?.hasEntries) {

@@ -9,6 +9,9 @@ import { AccessibilityInfo, Appearance, AppState, BackHandler } from 'react-nati
 import type { DeviceLocale } from '../../domain/locale';
 import type { Device, HapticKind } from './Device';
 
+/** Long enough to reach Undo with a screen reader. iOS has no system setting for this. */
+const SCREEN_READER_TIMEOUT_MS = 15_000;
+
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   soft: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Soft),
@@ -61,7 +64,12 @@ export function createExpoDevice(): Device {
     announceText: (text) =>
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
     moveAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
-    getRecommendedTimeout: (timeoutMs) => AccessibilityInfo.getRecommendedTimeoutMillis(timeoutMs),
+    getRecommendedTimeout: async (timeoutMs) => {
+      const minimumMs = (await AccessibilityInfo.isScreenReaderEnabled())
+        ? SCREEN_READER_TIMEOUT_MS
+        : 0;
+      return AccessibilityInfo.getRecommendedTimeoutMillis(Math.max(timeoutMs, minimumMs));
+    },
     applyTheme: (theme, backgroundColor) => {
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
       setBackgroundColorAsync(backgroundColor).catch(logError);

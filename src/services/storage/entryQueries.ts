@@ -33,8 +33,14 @@ export async function selectEntries(database: SqlDatabase, range: DayRange): Pro
   const bounds = [range.startDay, range.endDay];
   const [cigarettes, cravings, smokeFreeRows] = await Promise.all([
     selectCigarettes(database, `${rangeClause} ORDER BY dayKey, smokedAt, id`, bounds),
-    database.selectRows<Craving>(`SELECT * FROM cravings ${rangeClause} ORDER BY dayKey, startedAt, id`, bounds),
-    database.selectRows<{ dayKey: DayKey }>(`SELECT dayKey FROM smokeFreeDays ${rangeClause} ORDER BY dayKey`, bounds),
+    database.selectRows<Craving>(
+      `SELECT * FROM cravings ${rangeClause} ORDER BY dayKey, startedAt, id`,
+      bounds,
+    ),
+    database.selectRows<{ dayKey: DayKey }>(
+      `SELECT dayKey FROM smokeFreeDays ${rangeClause} ORDER BY dayKey`,
+      bounds,
+    ),
   ]);
   return { cigarettes, cravings, smokeFreeDays: smokeFreeRows.map(({ dayKey }) => dayKey) };
 }
