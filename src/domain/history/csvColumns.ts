@@ -16,7 +16,8 @@ const HEADER_PATTERNS = {
     /^(number|amount|total|value|valeur)$/,
   ],
   type: [/^type$/],
-  utcOffset: [/^(time zone|fuseau horaire)$/],
+  meridiem: [/^(am ?pm|meridiem)$/],
+  utcOffset: [/^(time ?zone|utc offset|fuseau( horaire)?)$/],
   duration: [/^(duration|duree)$/],
   outcome: [/^(is ?)?(resisted|resiste|outcome|held on|tenu bon)$/],
 };

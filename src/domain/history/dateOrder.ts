@@ -16,16 +16,20 @@ export interface AmbiguousDate extends Record<DateOrder, DayKey> {
   text: string;
 }
 
-/** Years vary less than days do, so `26-03-01, 26-03-02` probably starts with the year. */
+/**
+ * Years vary less than days do, so `26-03-01, 26-03-02` probably starts with the year. When both
+ * vary alike, as in a file of one day, the higher number is the more probable year.
+ */
 function assertYearIsLast(rows: DatedRow[]): void {
   const shortYearRows = rows.filter(
     ({ date }) => date.yearCandidates && (date.dayFirst ?? date.monthFirst),
   );
   const computeSpread = (index: 0 | 1) => {
     const years = new Set(shortYearRows.flatMap(({ date }) => date.yearCandidates?.[index] ?? []));
-    return Math.max(...years) - Math.min(...years);
+    return years.size === 0 ? 0 : Math.max(...years) - Math.min(...years);
   };
-  if (shortYearRows.length > 0 && computeSpread(1) > computeSpread(0)) {
+  const [firstNumber = 0, lastNumber = 0] = shortYearRows[0]?.date.yearCandidates ?? [];
+  if ((computeSpread(1) - computeSpread(0) || firstNumber - lastNumber) > 0) {
     throw new HistoryFileError('ambiguousYear', { value: shortYearRows[0]?.dateText });
   }
 }

@@ -146,6 +146,10 @@ describe('day and month order', () => {
     expect(getRefusal('Date,Cigarettes\n25-12-31,7\n26-01-01,1')?.code).toBe('ambiguousYear');
   });
 
+  test('refuses a single date whose first number is the more probable year', () => {
+    expect(getRefusal('Date,Cigarettes\n26-03-01,7')?.code).toBe('ambiguousYear');
+  });
+
   test('reads two-digit years that come last across a new year', () => {
     const text = 'Date,Cigarettes\n31-12-25,7\n01-01-26,1';
     expect(getDailyCounts(text)).toEqual({ '2025-12-31': 7, '2026-01-01': 1 });
@@ -159,4 +163,12 @@ describe('day and month order', () => {
   ])('the order of locale %s is %s', (languageTag, dateOrder) => {
     expect(getLocaleDateOrder(languageTag)).toBe(dateOrder);
   });
+});
+
+test.each([
+  ['an AM/PM column', 'Date,Time,AM/PM\n2025-05-12,9:30,PM'],
+  ['a time zone column', 'Date,Time,Time zone\n2025-05-12,19:30,UTC'],
+  ['a time zone column beside a timestamp', 'Timestamp,Timezone\n2025-05-12 15:30,-04:00'],
+])('a time is completed by %s', (_, text) => {
+  expect(parseText(text).records).toMatchObject([{ timestamp: Date.parse('2025-05-12T19:30Z') }]);
 });

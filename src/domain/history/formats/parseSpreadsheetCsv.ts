@@ -40,7 +40,21 @@ export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
   const timeIndex = findColumnIndex(headers, 'time');
   const countIndex = findColumnIndex(headers, 'count');
   const triggerIndexes = listTriggerIndexes(headers);
+  const timeSuffixIndexes = [
+    findColumnIndex(headers, 'meridiem'),
+    findColumnIndex(headers, 'utcOffset'),
+  ];
   assertOnlyCigarettes({ headers, rows }, countIndex !== undefined);
+
+  /** The cell, followed by the AM/PM and time zone cells of its row when it has a time. */
+  function getCellWithSuffixes(row: CsvRow, index: number | undefined): string {
+    const cell = getCell(row, index);
+    const hasTime = index === timeIndex ? cell !== '' : cell.includes(':');
+    const suffixes = hasTime
+      ? timeSuffixIndexes.map((suffixIndex) => getCell(row, suffixIndex))
+      : [];
+    return [cell, ...suffixes].filter(Boolean).join(' ');
+  }
 
   function readContent(row: CsvRow): SourceRow['content'] {
     const countText = countIndex === undefined ? '1' : getCell(row, countIndex);
@@ -64,10 +78,10 @@ export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
 
   const sourceRows: SourceRow[] = [];
   for (const row of rows) {
-    const timeText = timeIndex === undefined ? undefined : getCell(row, timeIndex);
+    const timeText = timeIndex === undefined ? undefined : getCellWithSuffixes(row, timeIndex);
     // A date that is typed once, or merged over several rows, applies to the times below it.
     const inheritedDate = timeText ? (sourceRows.at(-1)?.dateText ?? '') : '';
-    const dateText = getCell(row, dateIndex) || inheritedDate;
+    const dateText = getCellWithSuffixes(row, dateIndex) || inheritedDate;
     sourceRows.push({ rowNumber: row.rowNumber, dateText, timeText, content: readContent(row) });
   }
   return {
@@ -78,6 +92,7 @@ export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
       dateIndex,
       timeIndex,
       countIndex,
+      ...timeSuffixIndexes,
       ...triggerIndexes,
     ]),
   };
