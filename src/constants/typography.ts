@@ -34,3 +34,6 @@ export type TextPreset = keyof typeof TEXT_PRESETS;
 
 /** Caps the system font scale of text that sits in a fixed shape, such as the ring or a chart. */
 export const FIXED_SHAPE_FONT_SCALE = 1.2;
+
+/** A title is already large; at this scale its longest word still fits a 320 pt screen. */
+export const MAX_TITLE_FONT_SCALE = 1.4;

@@ -12,25 +12,28 @@ async function waitForScreenUpdate(store: AppStore): Promise<void> {
 
 /**
  * Returns what follows a logged cigarette: a haptic, the new count, then the toast and the Trigger
- * sheet, which replaces any other sheet or modal. The sheet comes last because it takes longer to
+ * sheet, which replaces the modal that `closeModal` closes. The sheet comes last because it takes longer to
  * render than the count. A change without a cigarette means that the daily limit is reached.
  */
-export function useCigaretteConfirmation(): (committedChange: CommittedChange) => Promise<void> {
+export function useCigaretteConfirmation(
+  closeModal?: () => void,
+): (committedChange: CommittedChange) => Promise<void> {
   const store = useAppStore();
   const navigation = useNavigation();
-  const closeModals = () => navigation.navigate('Tabs', undefined, { pop: true });
 
   return async ({ change, undo }) => {
     const cigarette = change.added?.cigarettes?.[0];
     if (!cigarette) {
       showErrorToast(store, 'errors.rules.dailyLimit');
-      closeModals();
+      closeModal?.();
       return;
     }
     store.services.device.playHaptic('light');
     await waitForScreenUpdate(store);
     showToast(store, 'today.cigaretteRecorded', { undo });
-    closeModals();
-    navigation.navigate('TriggerSheet', { cigaretteId: cigarette.id });
+    if (navigation.isFocused()) {
+      closeModal?.();
+      navigation.navigate('TriggerSheet', { cigaretteId: cigarette.id });
+    }
   };
 }

@@ -8,9 +8,9 @@ import { RuleError } from '../domain/RuleError';
 import { selectEntries } from '../services/storage/entryQueries';
 import type { SqlDatabase } from '../services/storage/SqlDatabase';
 import { createIdGenerator } from '../services/storage/statements';
-import { loadDayEntries } from '../services/storage/trackingQueries';
 import { commitEntryChange, type CommittedChange } from './commit';
 import type { AppStore } from './createAppStore';
+import { loadDayEntries } from './trackingQueries';
 
 /** Reads the rows of `entry` again, because an Undo may have changed them since it was shown. */
 async function selectEntryRows(

@@ -1,6 +1,5 @@
 /** Each operation acts on the app and does the same to the reference model. */
 import { addDays, getTimestamp } from '../../src/domain/calendar';
-import { loadDayEntries } from '../../src/services/storage/trackingQueries';
 import type { CommittedChange } from '../../src/store/commit';
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { backfillDay, deleteDayEntry } from '../../src/store/historyActions';
@@ -8,6 +7,7 @@ import { launchApp, syncWithDevice } from '../../src/store/lifecycleActions';
 import { backdateCigarette, logCigarette, updateCigarette } from '../../src/store/loggingActions';
 import { savePlan } from '../../src/store/planActions';
 import { savePack } from '../../src/store/savingsActions';
+import { loadDayEntries } from '../../src/store/trackingQueries';
 import type { TestServices } from '../support/createTestServices';
 import type { ReferenceModel } from './ReferenceModel';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { loadTrackingOverview } from '../../src/services/storage/trackingQueries';
+import { loadTrackingOverview } from '../../src/store/trackingQueries';
 import { createTestStore } from '../support/createTestStore';
 import { OPERATIONS, type Simulation } from './operations';
 import { ReferenceModel } from './ReferenceModel';

@@ -3,7 +3,6 @@ import { parseHistoryFile } from '../../src/domain/history/parseHistoryFile';
 import { getOnboardingDefaults } from '../../src/domain/onboarding';
 import { selectBackup } from '../../src/services/storage/backupStorage';
 import { insertRows } from '../../src/services/storage/statements';
-import { loadDayEntries } from '../../src/services/storage/trackingQueries';
 import { restoreBackup } from '../../src/store/backupActions';
 import {
   addReason,
@@ -27,6 +26,7 @@ import { completeOnboarding } from '../../src/store/onboardingActions';
 import { endPause, savePlan, startPause } from '../../src/store/planActions';
 import { savePreference } from '../../src/store/preferenceActions';
 import { saveBaseline, savePack } from '../../src/store/savingsActions';
+import { loadDayEntries } from '../../src/store/trackingQueries';
 import * as triggers from '../../src/store/triggerActions';
 import type { TestOptions } from '../support/createTestServices';
 import { buildCigarette, buildCigarettes, buildCraving } from '../support/entries';

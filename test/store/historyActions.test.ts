@@ -1,6 +1,6 @@
-import { loadDayEntries } from '../../src/services/storage/trackingQueries';
 import { backfillDay, deleteDayEntry } from '../../src/store/historyActions';
 import { updateCigarette } from '../../src/store/loggingActions';
+import { loadDayEntries } from '../../src/store/trackingQueries';
 import type { TestOptions } from '../support/createTestServices';
 import { createTestStore } from '../support/createTestStore';
 import { buildCigarette, buildCigarettes, buildCraving } from '../support/entries';

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, userEvent, within } from '@testing-libr
 import type { ComponentType } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { CalandoApp } from '../../src/CalandoApp';
-import { PRESS_LOCK_MS } from '../../src/components/onboarding/PressLock';
+import { PRESS_LOCK_MS } from '../../src/components/common/PressLock';
 import type { DateTimePickerProps } from '../../src/components/pickers/DateTimePickerContext';
 import { createTestServices, type TestOptions, type TestServices } from './createTestServices';
 
@@ -12,6 +12,9 @@ interface RenderOptions extends TestOptions {
   reduceMotion?: boolean;
   DateTimePicker?: ComponentType<DateTimePickerProps>;
 }
+
+/** The Trigger sheet opens this long after the count has been drawn. */
+const TWO_FRAMES_MS = 32;
 
 type Name = string | RegExp;
 
@@ -67,7 +70,7 @@ export async function pressControl(role: string, name: Name): Promise<void> {
     await advanceTime(PRESS_LOCK_MS);
   }
   await user.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
+  await advanceTime(TWO_FRAMES_MS);
 }
 
 export function pressButton(name: Name): Promise<void> {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
+import { MAX_TITLE_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -23,7 +24,12 @@ export function EmptyPlaceholder({ icon, title, body, action }: EmptyPlaceholder
           <AppIcon name={icon} size={52} color="primary" />
         </View>
       </View>
-      <AppText role="heading" preset="heading" isCentered>
+      <AppText
+        role="heading"
+        preset="heading"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        isCentered
+      >
         {title}
       </AppText>
       <AppText color="textSecondary" isCentered>
@@ -39,7 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING_SCALE.sm,
-    padding: SPACING_SCALE.lg,
+    paddingVertical: SPACING_SCALE.lg,
   },
   illustration: { alignSelf: 'center', padding: SPACING_SCALE.lg, marginBottom: SPACING_SCALE.md },
   halo: {

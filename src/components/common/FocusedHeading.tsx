@@ -2,13 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
+import { MAX_TITLE_FONT_SCALE } from '../../constants/typography';
 import { useAppStore } from '../../hooks/useAppStore';
 import { AppText } from './AppText';
 
 /** A screen reader ignores a focus request for a view during its entry transition. */
 const FOCUS_DELAY_MS = 400;
-/** A title is already large; at this scale its longest word still fits a 320 pt screen. */
-const MAX_FONT_SCALE = 1.4;
 
 interface FocusedHeadingProps {
   title: string;
@@ -33,7 +32,7 @@ export function FocusedHeading({ title, preset = 'title', ...textProps }: Focuse
   );
   return (
     <View ref={viewRef} accessible role="heading" aria-label={title} style={styles.heading}>
-      <AppText preset={preset} maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps}>
+      <AppText preset={preset} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} {...textProps}>
         {title}
       </AppText>
     </View>

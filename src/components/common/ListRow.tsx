@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import type { ActionHandler } from '../../hooks/useGuardedAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { IconTile, type Tone } from './IconTile';
@@ -23,9 +24,11 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, value, icon, tone, onPress, accessibilityLabel, trailing } = props;
+  // With large text, a long word needs the width of the icon.
+  const hasIconSpace = !useIsLargeText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && hasIconSpace && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <View style={styles.titles}>
           <AppText preset="label">{title}</AppText>

@@ -5,7 +5,7 @@ import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useDeferredQuery } from '../../hooks/useDeferredQuery';
 import { useFormatters } from '../../hooks/useFormatters';
-import { loadAllTimeSavingsCents } from '../../services/storage/trackingQueries';
+import { loadAllTimeSavingsCents } from '../../store/trackingQueries';
 import { AppText } from '../common/AppText';
 
 export const AllTimeSavingsRow = memo(function AllTimeSavingsRow() {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { TrackingOverview } from '../../services/storage/trackingQueries';
+import type { TrackingOverview } from '../../store/trackingQueries';
 import { ChartCard } from '../charts/ChartCard';
 import { buildBarsPath, buildStepPath } from '../charts/chartPaths';
 import { listAxisTicks } from '../charts/chartScale';

@@ -3,7 +3,7 @@ import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { listCumulativeSavingsCents } from '../../domain/rangeTotals';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { TrackingOverview } from '../../services/storage/trackingQueries';
+import type { TrackingOverview } from '../../store/trackingQueries';
 import { ChartCard } from '../charts/ChartCard';
 import { buildAreaPath, buildLinePath } from '../charts/chartPaths';
 import { listAxisTicks, type ChartScale } from '../charts/chartScale';

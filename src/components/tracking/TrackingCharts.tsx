@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import { RANGE_DAY_COUNTS, type RangeDayCount } from '../../domain/rangeTotals';
-import type { TrackingOverview } from '../../services/storage/trackingQueries';
+import type { TrackingOverview } from '../../store/trackingQueries';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { CigarettesCard } from './CigarettesCard';
 import { CravingsCard } from './CravingsCard';

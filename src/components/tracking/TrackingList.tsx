@@ -7,7 +7,7 @@ import type { DaySummary } from '../../domain/daySummary';
 import { rankTriggers, type RankedTrigger } from '../../domain/triggers';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLabeledTriggers } from '../../hooks/useLabeledTriggers';
-import type { TrackingOverview } from '../../services/storage/trackingQueries';
+import type { TrackingOverview } from '../../store/trackingQueries';
 import { CardSegment } from '../common/CardSegment';
 import { SectionTitle } from '../common/SectionTitle';
 import { DayRow } from './DayRow';

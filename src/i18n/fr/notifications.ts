@@ -40,7 +40,7 @@ export const notifications: typeof english = {
   families: {
     setup: { name: 'Rappels de programme', description: 'À la fin du programme' },
     feedback: { name: 'Point sur vos efforts', description: 'Votre semaine en chiffres' },
-    encouragement: { name: 'Encouragements', description: 'Un mot bienveillant' },
+    encouragement: { name: 'Mots de soutien', description: 'Un mot bienveillant' },
   },
   time: 'Heure',
   timeLabel: '{{family}}, heure',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/common/ActionButton';
+import { PressLock } from '../../components/common/PressLock';
 import { TextLink } from '../../components/common/TextLink';
 import { CopingCardDeck } from '../../components/coping/CopingCardDeck';
 import { BreathingCircle } from '../../components/craving/BreathingCircle';
@@ -11,6 +12,7 @@ import { SPACING_SCALE } from '../../constants/layout';
 import type { Craving } from '../../domain/model';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCigaretteConfirmation } from '../../hooks/useCigaretteConfirmation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCravingSession } from '../../hooks/useCravingSession';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import type { RootScreenProps } from '../../navigation/routeTypes';
@@ -35,7 +37,7 @@ function Acknowledgement({ onDone }: { onDone: () => void }) {
 function CravingSession({ onResisted }: { onResisted: () => void }) {
   const { t } = useTranslation();
   const store = useAppStore();
-  const confirmCigarette = useCigaretteConfirmation();
+  const confirmCigarette = useCigaretteConfirmation(useCloseScreen());
   // One guard for both outcomes, so that pressing the two together saves one craving.
   const runAction = useGuardedAction();
   const { startedAt, endAt, durationSec, stopTimer, restartTimer } = useCravingSession();
@@ -52,7 +54,14 @@ function CravingSession({ onResisted }: { onResisted: () => void }) {
 
   if (endAt !== null) {
     return (
-      <CravingFrame scrollKey="breathing" onSkip={stopTimer}>
+      <CravingFrame
+        scrollKey="breathing"
+        footer={
+          <PressLock stepIndex={0}>
+            <TextLink label={t('common.skip')} color="onAccent" onPress={stopTimer} />
+          </PressLock>
+        }
+      >
         <CravingStage title={t('craving.title')} subtitle={t('craving.subtitle')}>
           <BreathingCircle endAt={endAt} />
           <CravingCountdown endAt={endAt} onEnd={stopTimer} />
@@ -66,20 +75,26 @@ function CravingSession({ onResisted }: { onResisted: () => void }) {
     <CravingFrame
       scrollKey="outcome"
       footer={
-        // "I held on" is first, clear of the position that Done takes in the next stage.
-        <View style={styles.outcomes}>
-          <ActionButton
-            label={t('craving.resisted')}
-            variant="bright"
-            onPress={() => runAction(() => saveOutcome('resisted'))}
-          />
-          <ActionButton
-            label={t('craving.smoked')}
-            variant="translucent"
-            onPress={() => runAction(() => saveOutcome('smoked'))}
-          />
-          <TextLink label={t('craving.extend')} color="onAccentSecondary" onPress={restartTimer} />
-        </View>
+        <PressLock stepIndex={1}>
+          {/* "I held on" is first, clear of the position that Done takes in the next stage. */}
+          <View style={styles.outcomes}>
+            <ActionButton
+              label={t('craving.resisted')}
+              variant="bright"
+              onPress={() => runAction(() => saveOutcome('resisted'))}
+            />
+            <ActionButton
+              label={t('craving.smoked')}
+              variant="translucent"
+              onPress={() => runAction(() => saveOutcome('smoked'))}
+            />
+            <TextLink
+              label={t('craving.extend')}
+              color="onAccentSecondary"
+              onPress={restartTimer}
+            />
+          </View>
+        </PressLock>
       }
     >
       <CravingStage

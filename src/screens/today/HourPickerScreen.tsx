@@ -8,13 +8,14 @@ import { getBackfillRange } from '../../domain/backfill';
 import { addDays } from '../../domain/calendar';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useCigaretteConfirmation } from '../../hooks/useCigaretteConfirmation';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { backdateCigarette } from '../../store/loggingActions';
 
 export function HourPickerScreen() {
   const { t } = useTranslation();
   const store = useAppStore();
-  const confirmCigarette = useCigaretteConfirmation();
+  const confirmCigarette = useCigaretteConfirmation(useCloseScreen());
   const now = useCurrentMinute();
   const { todayKey, timeZone } = useAppState(({ todayKey, timeZone }) => ({ todayKey, timeZone }));
   const [dayOffset, setDayOffset] = useState(0);

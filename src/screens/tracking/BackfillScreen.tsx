@@ -14,7 +14,7 @@ import { useBackfillAction } from '../../hooks/useBackfillAction';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useRepositoryQuery } from '../../hooks/useRepositoryQuery';
 import type { RootScreenProps } from '../../navigation/routeTypes';
-import { loadDaySummary } from '../../services/storage/trackingQueries';
+import { loadDaySummary } from '../../store/trackingQueries';
 
 function BackfillEditor({ range, initialDay }: { range: DayRange; initialDay: DayKey }) {
   const { t } = useTranslation();

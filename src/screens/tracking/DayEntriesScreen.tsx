@@ -14,7 +14,7 @@ import { useAppState } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStateQuery } from '../../hooks/useStateQuery';
 import type { RootScreenProps } from '../../navigation/routeTypes';
-import { loadDayEntries, loadDaySummary } from '../../services/storage/trackingQueries';
+import { loadDayEntries, loadDaySummary } from '../../store/trackingQueries';
 
 function DayContent({ day, entries }: { day: DaySummary; entries: DayEntry[] }) {
   const { t } = useTranslation();

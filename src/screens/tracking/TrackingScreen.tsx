@@ -11,7 +11,7 @@ import { getBackfillRange } from '../../domain/backfill';
 import type { RangeDayCount } from '../../domain/rangeTotals';
 import { useAppState } from '../../hooks/useAppStore';
 import { useStateQuery } from '../../hooks/useStateQuery';
-import { loadTrackingOverview } from '../../services/storage/trackingQueries';
+import { loadTrackingOverview } from '../../store/trackingQueries';
 
 export function TrackingScreen() {
   const { t } = useTranslation();

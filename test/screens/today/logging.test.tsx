@@ -226,3 +226,9 @@ describe('the hour picker', () => {
     expect(screen.getByRole('button', { name: '09:00' })).toBeOnTheScreen();
   });
 });
+
+test('a tap on the toast dismisses it', async () => {
+  await openTriggerSheet();
+  fireEvent.press(screen.getByTestId('toastDismissal', { includeHiddenElements: true }));
+  expect(screen.queryByText('Cigarette recorded')).not.toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 /** The view models of Tracking and of day detail. */
-import { ALL_DAYS, getSingleDayRange, getTrailingRange } from '../../domain/calendar';
-import { listDayEntries, type DayEntry } from '../../domain/dayEntries';
+import { ALL_DAYS, getSingleDayRange, getTrailingRange } from '../domain/calendar';
+import { listDayEntries, type DayEntry } from '../domain/dayEntries';
 import {
   clipRange,
   getHistoryStartDay,
@@ -9,14 +9,14 @@ import {
   summarizeLoggedDays,
   type DaySummary,
   type SummaryContext,
-} from '../../domain/daySummary';
-import { sumDays } from '../../domain/dayTotals';
-import type { DayKey } from '../../domain/model';
-import { computeRangeTotals, type RangeDayCount, type RangeTotals } from '../../domain/rangeTotals';
-import type { TriggerCounts } from '../../domain/triggers';
-import { selectDayCounts, selectTriggerCounts } from './countQueries';
-import { selectEntries, selectFirstEntryDay } from './entryQueries';
-import type { SqlDatabase } from './SqlDatabase';
+} from '../domain/daySummary';
+import { sumDays } from '../domain/dayTotals';
+import type { DayKey } from '../domain/model';
+import { computeRangeTotals, type RangeDayCount, type RangeTotals } from '../domain/rangeTotals';
+import type { TriggerCounts } from '../domain/triggers';
+import { selectDayCounts, selectTriggerCounts } from '../services/storage/countQueries';
+import { selectEntries, selectFirstEntryDay } from '../services/storage/entryQueries';
+import type { SqlDatabase } from '../services/storage/SqlDatabase';
 
 export interface TrackingOverview {
   rangeDayCount: RangeDayCount;
