@@ -43,6 +43,14 @@ export const PROFILE_STATES: ScreenState[] = [
     },
   },
   { name: 'profile-plan', query, navigate: (app) => openProfile(app, 'profile.summary.edit') },
+  {
+    name: 'profile-discard-changes',
+    query,
+    navigate: async (app) => {
+      await editPrice(app, '13');
+      await app.pressControl('common.back');
+    },
+  },
   { name: 'profile-plan-paused', query, navigate: startPause },
   {
     name: 'profile-plan-ended',

@@ -35,6 +35,10 @@ export class AppDriver {
   }
 
   async pressControl(key: ParseKeys, role: Role = 'button', count?: number): Promise<void> {
+    // The audit keeps each toast on screen, where it could cover the control.
+    for (const toast of await this.page.getByTestId('toastDismissal').all()) {
+      await toast.dispatchEvent('click');
+    }
     await this.findControl(key, role, count).click();
   }
 

@@ -3,6 +3,8 @@
 const LIGHT_COLORS = {
   background: '#F5F5FB',
   surface: '#FFFFFF',
+  /** The toast, which a shadow cannot lift off a dark card. */
+  surfaceRaised: '#FFFFFF',
   surfaceMuted: '#ECECF6',
   border: '#E3E3F0',
   outline: '#82849F',
@@ -38,6 +40,7 @@ export const COLOR_TOKENS: Record<ThemeName, ColorTokens> = {
     ...LIGHT_COLORS,
     background: '#0F0F1C',
     surface: '#1B1B30',
+    surfaceRaised: '#30305A',
     surfaceMuted: '#282844',
     border: '#2C2C48',
     outline: '#8081A4',

@@ -37,3 +37,6 @@ export const FIXED_SHAPE_FONT_SCALE = 1.2;
 
 /** A title is already large; at this scale its longest word still fits a 320 pt screen. */
 export const MAX_TITLE_FONT_SCALE = 1.4;
+
+/** Caps buttons and the toast, which are pinned over the content and would leave it no room. */
+export const PINNED_FONT_SCALE = 1.4;

@@ -9,5 +9,5 @@ test('15 cigarettes of a baseline of 20, at 12.00 CHF per 20, save CHF 3.00', as
     await pressButton('Skip');
   }
 
-  expect(screen.getByLabelText('Saved so far: CHF 3.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Saved today: CHF 3.00')).toBeOnTheScreen();
 });

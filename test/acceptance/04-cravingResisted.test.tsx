@@ -7,7 +7,7 @@ test('resisting for 2:00 saves a resisted craving and raises today’s bar by 1'
   const services = await renderApp({ cravings: [buildCraving('2026-03-10T09:00+01:00')] });
   await openTab('Tracking');
   expect(readChartDays(CRAVINGS_CHART)).toEqual([
-    'Tuesday 10 March: You held on once and smoked 0 times.',
+    'Tuesday 10 March: Held on: 1. Ended in a cigarette: 0.',
   ]);
 
   await openTab('Today');
@@ -24,6 +24,6 @@ test('resisting for 2:00 saves a resisted craving and raises today’s bar by 1'
   });
   expect(screen.getByRole('heading', { name: 'Cravings overcome 2' })).toBeOnTheScreen();
   expect(readChartDays(CRAVINGS_CHART)).toEqual([
-    'Tuesday 10 March: You held on 2 times and smoked 0 times.',
+    'Tuesday 10 March: Held on: 2. Ended in a cigarette: 0.',
   ]);
 });

@@ -14,5 +14,5 @@ test('"I smoked" with coffee raises the count by 1 and puts coffee in the rankin
 
   await openTab('Tracking');
   expect(readRanking()).toEqual(['Coffee: 1 cigarette, 100%']);
-  expect(screen.getByText('You held on 0 times and smoked once.')).toBeOnTheScreen();
+  expect(screen.getByText('Held on: 0. Ended in a cigarette: 1.')).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ function listPairs(foregrounds: ColorName[], backgrounds: ColorName[]) {
 const TEXT_PAIRS = [
   ...listPairs(
     ['text', 'textSecondary', 'primary', 'success', 'warning', 'danger'],
-    ['background', 'surface', 'surfaceMuted'],
+    ['background', 'surface', 'surfaceRaised', 'surfaceMuted'],
   ),
   ...listPairs(['text', 'textSecondary'], ['primarySoft', 'successSoft', 'warningSoft']),
   ...listPairs(['primary'], ['primarySoft']),

@@ -7,6 +7,7 @@ import {
   type ColorName,
 } from '../../constants/colors';
 import { BUTTON_HEIGHT, CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
+import { PINNED_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { AppIcon, type IconName } from './AppIcon';
@@ -68,7 +69,12 @@ export function ActionButton({
       <View style={styles.content}>
         {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
         {!isBusy && icon && <AppIcon name={icon} size={isCompact ? 16 : 20} color={color} />}
-        <AppText preset={isCompact ? 'captionStrong' : 'subheading'} color={color} isCentered>
+        <AppText
+          preset={isCompact ? 'captionStrong' : 'subheading'}
+          color={color}
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
+          isCentered
+        >
           {label}
         </AppText>
       </View>

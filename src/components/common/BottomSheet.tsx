@@ -73,7 +73,10 @@ export function BottomSheet({ title, subtitle, footer, children }: BottomSheetPr
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            subtitle === undefined && styles.contentWithoutSubtitle,
+          ]}
         >
           {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
           {children}
@@ -117,5 +120,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SCREEN_GUTTER,
     paddingBottom: SPACING_SCALE.sm,
   },
+  contentWithoutSubtitle: { paddingTop: SPACING_SCALE.md },
   footer: { gap: SPACING_SCALE.sm, paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING_SCALE.sm },
 }));

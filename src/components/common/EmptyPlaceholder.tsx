@@ -56,5 +56,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primarySoft,
   },
   disc: { padding: 38, borderRadius: CORNER_RADII.pill, backgroundColor: colors.primarySoft },
-  action: { alignSelf: 'center', minWidth: 200, maxWidth: '100%', marginTop: SPACING_SCALE.md },
+  action: { alignSelf: 'center', minWidth: 260, maxWidth: '100%', marginTop: SPACING_SCALE.md },
 }));

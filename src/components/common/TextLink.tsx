@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACING_SCALE } from '../../constants/layout';
+import { PINNED_FONT_SCALE } from '../../constants/typography';
 import type { ActionHandler } from '../../hooks/useGuardedAction';
 import { AppText } from './AppText';
 import { PressableControl } from './PressableControl';
@@ -22,7 +23,12 @@ export function TextLink({
 }: TextLinkProps) {
   return (
     <PressableControl accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.link}>
-      <AppText preset="bodyStrong" color={color} isCentered>
+      <AppText
+        preset="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
+        isCentered
+      >
         {label}
       </AppText>
     </PressableControl>

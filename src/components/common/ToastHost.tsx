@@ -4,19 +4,20 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OVERLAY_SHADOW } from '../../constants/colors';
 import { BUTTON_HEIGHT, CONTENT_COLUMN, CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
+import { PINNED_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import type { Toast } from '../../store/createAppStore';
-import { hideToast } from '../../store/toastActions';
+import { CONFIRMATION_TIMEOUT_MS, hideToast } from '../../store/toastActions';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
 import { TextLink } from './TextLink';
 
-/** Leaves the header's Back button and action free. */
-const TOP_OFFSET = 66;
-/** A toast covers content, so it grows less than other text. */
-const MAX_FONT_SCALE = 1.4;
+/** A toast that lasts longer than a confirmation leaves the header's Back button and action free. */
+function getTopOffset({ timeoutMs }: Toast): number {
+  return timeoutMs > CONFIRMATION_TIMEOUT_MS ? 76 : SPACING_SCALE.md;
+}
 
 function ToastCard({ toast }: { toast: Toast }) {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ function ToastCard({ toast }: { toast: Toast }) {
         <AppText
           role="alert"
           preset="bodyStrong"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           style={styles.message}
         >
           {message}
@@ -79,7 +80,7 @@ export function ToastHost() {
   const toast = useAppState((state) => state.toast);
   return (
     toast && (
-      <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
+      <View style={[styles.host, { top: insets.top + getTopOffset(toast) }]}>
         <ToastCard toast={toast} />
       </View>
     )
@@ -97,7 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CORNER_RADII.control,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: OVERLAY_SHADOW,
   },
   content: {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { FadeInView } from '../common/FadeInView';
@@ -18,6 +19,8 @@ interface CravingStageProps {
 /** The layout of one stage of the craving screen. */
 export function CravingStage({ title, subtitle, icon, children }: CravingStageProps) {
   const { height } = useWindowDimensions();
+  // The breathing stage needs the height for its coping card.
+  const hasSubtitle = !useIsShortWindow() || icon !== undefined;
   return (
     <FadeInView style={[styles.stage, icon && styles.centered]}>
       {icon && (
@@ -29,9 +32,11 @@ export function CravingStage({ title, subtitle, icon, children }: CravingStagePr
       )}
       <View style={styles.texts}>
         <FocusedHeading title={title} color="onAccent" isCentered />
-        <AppText color="onAccentSecondary" isCentered>
-          {subtitle}
-        </AppText>
+        {hasSubtitle && (
+          <AppText color="onAccentSecondary" isCentered>
+            {subtitle}
+          </AppText>
+        )}
       </View>
       {children}
     </FadeInView>

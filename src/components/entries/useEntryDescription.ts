@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatDuration } from '../../domain/cravingTimer';
+import { formatElapsedTime } from '../../i18n/formatElapsedTime';
 import { listTriggerIds, type DayEntry } from '../../domain/dayEntries';
 import type { Cigarette } from '../../domain/model';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -53,7 +53,9 @@ export function useEntryDescription(entry: DayEntry): EntryDescription {
         icon: isResisted ? 'shield-checkmark-outline' : 'timer-outline',
         tone: isResisted ? 'success' : 'primary',
         title: t(`tracking.entry.craving.${outcome}`),
-        subtitle: t('tracking.entry.craving.duration', { duration: formatDuration(durationSec) }),
+        subtitle: t('tracking.entry.craving.duration', {
+          duration: formatElapsedTime(durationSec),
+        }),
         value: formatTime(entry.timestamp),
       };
     }

@@ -27,7 +27,7 @@ export function NewMilestonesCard({ milestones }: { milestones: Milestone[] }) {
         <IconParagraph
           icon="ribbon-outline"
           tone="success"
-          title={t('insights.milestones.newTitle', { count: newMilestones.length })}
+          title={t('insights.milestones.newTitle', { count: titles.length })}
           body={titles.join('\n')}
         />
         <ActionButton

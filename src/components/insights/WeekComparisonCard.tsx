@@ -22,7 +22,7 @@ function useComparisonTexts(comparison: WeekComparison): { headline: string; det
   }
   const wording = reductionPercent > 0 ? 'reduction' : 'average';
   const values = {
-    average: formatDecimal(average),
+    average: formatDecimal(average, 2),
     baseline: baselinePerDay,
     percent: formatPercent(reductionPercent),
   };
@@ -69,7 +69,7 @@ export function WeekComparisonCard({ comparison }: { comparison: WeekComparison 
       <AppText color="onAccent">{detail}</AppText>
       {average !== null && previousAverage !== null && (
         <AppText color="onAccent">
-          {t('insights.week.previous', { average: formatDecimal(previousAverage) })}
+          {t('insights.week.previous', { average: formatDecimal(previousAverage, 2) })}
         </AppText>
       )}
       <View style={styles.pills}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BASELINE_RANGE } from '../../domain/limits';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppLogo } from '../common/AppLogo';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { withForm } from '../common/useAppForm';
@@ -11,11 +12,14 @@ export const BaselineStep = withForm({
   ...onboardingFormOptions,
   render: function BaselineFields({ form }) {
     const { t } = useTranslation();
+    const isShortWindow = useIsShortWindow();
     return (
       <View style={styles.step}>
-        <View style={styles.logo}>
-          <AppLogo size={88} />
-        </View>
+        {!isShortWindow && (
+          <View style={styles.logo}>
+            <AppLogo size={88} />
+          </View>
+        )}
         <StepHeading
           title={t('onboarding.baseline.title')}
           subtitle={t('onboarding.baseline.subtitle')}

@@ -6,9 +6,11 @@ import { FIXED_SHAPE_FONT_SCALE, FONT_FAMILIES } from '../../constants/typograph
 import { computeRingFractions, isZeroQuotaMet } from '../../domain/todayProgress';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useColorTokens } from '../../hooks/useColorTokens';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 
 const SIZE = 208;
+const SHORT_WINDOW_SIZE = 164;
 const STROKE_WIDTH = 16;
 const CENTER = SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
@@ -41,15 +43,22 @@ export function QuotaRing({ smokedCount, quota }: { smokedCount: number; quota: 
   const { t } = useTranslation();
   const colors = useColorTokens();
   const { withinFraction, excessFraction } = computeRingFractions(smokedCount, quota);
+  const isShortWindow = useIsShortWindow();
+  const size = isShortWindow ? SHORT_WINDOW_SIZE : SIZE;
   const isLongCount = `${smokedCount}${quota}`.length > 4;
   return (
     <View
       accessible
       role="group"
       aria-label={t('today.countLabel', { smoked: smokedCount, quota })}
-      style={styles.ring}
+      style={[styles.ring, { width: size, height: size }]}
     >
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`0 0 ${SIZE} ${SIZE}`}
+        style={StyleSheet.absoluteFill}
+      >
         <Defs>
           <LinearGradient id="quotaRing" x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={colors.chartSuccess} />
@@ -68,14 +77,17 @@ export function QuotaRing({ smokedCount, quota }: { smokedCount: number; quota: 
         {excessFraction > 0 && <RingArc fraction={excessFraction} stroke={colors.chartWarning} />}
       </Svg>
       <View style={styles.count}>
-        <AppText preset={isLongCount ? 'numeral' : 'display'} maxFontSizeMultiplier={1}>
+        <AppText
+          preset={isLongCount || isShortWindow ? 'numeral' : 'display'}
+          maxFontSizeMultiplier={1}
+        >
           {smokedCount}
         </AppText>
         <AppText
           preset="title"
           color="textSecondary"
           maxFontSizeMultiplier={1}
-          style={styles.quota}
+          style={[styles.quota, isShortWindow && styles.smallQuota]}
         >
           {`/ ${quota}`}
         </AppText>
@@ -85,7 +97,7 @@ export function QuotaRing({ smokedCount, quota }: { smokedCount: number; quota: 
         color="textSecondary"
         maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
         isCentered
-        style={styles.caption}
+        style={{ maxWidth: size * 0.72 }}
       >
         {t('today.countCaption', { count: smokedCount })}
       </AppText>
@@ -94,8 +106,8 @@ export function QuotaRing({ smokedCount, quota }: { smokedCount: number; quota: 
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   count: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
   quota: { fontFamily: FONT_FAMILIES.bold, fontSize: 25 },
-  caption: { maxWidth: 150 },
+  smallQuota: { fontSize: 18 },
 });

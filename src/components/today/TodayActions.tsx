@@ -6,6 +6,7 @@ import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCigaretteConfirmation } from '../../hooks/useCigaretteConfirmation';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { logCigarette } from '../../store/loggingActions';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -19,6 +20,7 @@ export function TodayActions() {
   const store = useAppStore();
   const navigation = useNavigation();
   const confirmCigarette = useCigaretteConfirmation();
+  const isShortWindow = useIsShortWindow();
   const openHourPicker = () => navigation.navigate('HourPicker');
 
   return (
@@ -26,7 +28,7 @@ export function TodayActions() {
       <View style={styles.row}>
         <ActionButton
           label={t('today.startCraving')}
-          icon="timer-outline"
+          icon={isShortWindow ? undefined : 'timer-outline'}
           onPress={() => navigation.navigate('Craving')}
           style={styles.cravingButton}
         />

@@ -19,8 +19,8 @@ export function CravingsCard({ overview: { days, totals } }: { overview: Trackin
     resistedCount + smokedCravingCount === 0
       ? t('tracking.cravings.none')
       : t('tracking.cravings.outcomes', {
-          resisted: t('tracking.cravings.times', { count: resistedCount }),
-          smoked: t('tracking.cravings.times', { count: smokedCravingCount }),
+          resisted: resistedCount,
+          smoked: smokedCravingCount,
         });
 
   return (

@@ -2,7 +2,7 @@ export const errors = {
   writeFailed: 'That could not be saved. Nothing was changed, so please try again.',
   unexpected: 'Something went wrong. Please try again.',
   rules: {
-    dailyLimit: 'A day holds up to 100 cigarettes, so this one was not added.',
+    dailyLimit: 'You can log up to 100 a day. This one was not added.',
     futureTime: 'That time is still to come. Choose an earlier one.',
     dayOutOfRange: 'Choose a day between the start of your plan and yesterday.',
     invalidInput: 'Please check what you entered.',

@@ -59,10 +59,10 @@ export const importer = {
     title: 'Rows skipped',
     reasons: {
       alreadyPresent: 'Already in your log',
-      future: 'Still to come',
+      future: 'Dated in the future',
       overLimit: 'Over 100 in a day',
       unreadable: 'Could not be read',
-      ignored: 'Nothing to log (blank, total or lent)',
+      ignored: 'Nothing to log (blank, total or given away)',
     },
     unreadableRow: 'Row {{rowNumber}}: “{{value}}”',
   },

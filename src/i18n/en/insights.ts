@@ -6,7 +6,7 @@ export const insights = {
     average: '{{average}} a day',
     averageDetail: 'You started at {{baseline}} a day.',
     previous: 'The week before: {{average}} a day.',
-    pendingTitle: 'Your week, soon',
+    pendingTitle: 'Your week is taking shape',
     pendingDetail:
       'Your daily average appears once {{minimum}} full days are logged. So far: {{logged}} of {{minimum}}.',
   },

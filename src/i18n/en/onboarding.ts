@@ -9,7 +9,7 @@ export const onboarding = {
   },
   pack: {
     title: 'What does a pack cost?',
-    subtitle: 'So your savings are the real ones.',
+    subtitle: 'To work out what you save.',
     unitSaving: 'Each one you skip saves {{amount}}.',
   },
   pace: {

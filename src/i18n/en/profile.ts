@@ -38,13 +38,13 @@ export const profile = {
     body: 'Stay at {{quota}} a day a little longer. Your plan then picks up where it paused.',
     start: 'Hold for {{count}} days',
     started: 'Your goal stays the same for {{count}} more days',
-    runningTitle: 'Your goal is on hold',
+    runningTitle: 'Your goal is holding steady',
     runningBody: 'For {{count}} days from {{date}}. Your plan then picks up where it paused.',
     end: 'End the hold',
     ended: 'Your plan carries on',
   },
   baseline: {
-    title: 'Before I started',
+    title: 'Before Calando',
     value: '{{count}} a day',
     question: 'How many did you smoke a day?',
     note: 'Your savings are counted from this number. It does not change your daily goal.',
@@ -62,7 +62,7 @@ export const profile = {
   scope: {
     title: 'When does this apply?',
     fromToday: 'From today',
-    fromStart: 'Correct it from the start',
+    fromStart: 'From the start',
     fromTodayHint: 'Past days keep their savings.',
     fromStartHint:
       'For a typo: what you changed replaces every earlier value, and past savings are recalculated.',

@@ -12,7 +12,7 @@ export const today = {
     days_one: '{{count}} day {{hours}} h since the last one',
     days_other: '{{count}} days {{hours}} h since the last one',
   },
-  saved: 'Saved so far',
+  saved: 'Saved today',
   resisted: 'Held on',
   timeline: {
     title: 'Your day',
@@ -40,7 +40,7 @@ export const today = {
   },
   slowerPace: {
     title: 'Would a gentler pace suit you?',
-    body: 'Your plan is there to fit you. You can hold today’s goal for a few days, or take more time.',
+    body: 'Your plan adapts to you. You can hold today’s goal for a few days, or take more time.',
     pause: 'Hold for 3 days',
     replan: 'Slow my plan',
     dismiss: 'No thanks',

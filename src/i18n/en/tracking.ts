@@ -28,9 +28,7 @@ export const tracking = {
   cravings: {
     title: 'Cravings overcome',
     chartLabel: 'Cravings overcome per day',
-    outcomes: 'You held on {{resisted}} and smoked {{smoked}}.',
-    times_one: 'once',
-    times_other: '{{count}} times',
+    outcomes: 'Held on: {{resisted}}. Ended in a cigarette: {{smoked}}.',
     none: 'No craving logged.',
   },
   ranking: {

@@ -4,7 +4,7 @@ export const errors: typeof english = {
   writeFailed: 'L’enregistrement n’a pas abouti. Rien n’a changé, vous pouvez réessayer.',
   unexpected: 'Un problème est survenu. Veuillez réessayer.',
   rules: {
-    dailyLimit: 'Une journée compte 100 cigarettes au plus. Celle-ci n’a pas été ajoutée.',
+    dailyLimit: 'Vous pouvez en noter 100 par jour. Celle-ci n’a pas été ajoutée.',
     futureTime: 'Cette heure n’est pas encore passée. Choisissez-en une plus tôt.',
     dayOutOfRange: 'Choisissez un jour entre le début de votre programme et hier.',
     invalidInput: 'Veuillez vérifier votre saisie.',

@@ -1,7 +1,7 @@
 import type { health as english } from '../en/health';
 
 export const health: typeof english = {
-  noticeTitle: 'Pas un dispositif médical',
+  noticeTitle: 'Ce n’est pas un dispositif médical',
   noticeBody:
     'Calando ne donne pas d’avis médical. Un médecin ou un tabacologue peut vous accompagner.',
   supportTitle: 'Quelqu’un à qui parler',

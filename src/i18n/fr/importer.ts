@@ -63,7 +63,7 @@ export const importer: typeof english = {
     title: 'Lignes ignorées',
     reasons: {
       alreadyPresent: 'Déjà dans votre journal',
-      future: 'Encore à venir',
+      future: 'Date dans le futur',
       overLimit: 'Plus de 100 par jour',
       unreadable: 'Illisibles',
       ignored: 'Rien à noter (vide, total ou cigarette offerte)',

@@ -10,7 +10,7 @@ export const insights: typeof english = {
     previous: 'Semaine d’avant : {{average}} par jour.',
     pendingTitle: 'Bilan à venir',
     pendingDetail:
-      'Votre moyenne s’affichera après {{minimum}} journées entières notées. Pour l’instant : {{logged}} sur {{minimum}}.',
+      'Votre moyenne s’affichera après {{minimum}} journées complètes notées. Pour l’instant : {{logged}} sur {{minimum}}.',
   },
   heatmap: {
     title: 'Quand vous fumez',
@@ -27,9 +27,9 @@ export const insights: typeof english = {
     more: 'Plus',
   },
   topTrigger: {
-    subtitle: 'Votre premier déclencheur ces {{count}} derniers jours',
+    subtitle: 'Votre principal déclencheur ces {{count}} derniers jours',
     edit: 'Modifier votre stratégie : {{trigger}}',
-    pendingTitle: 'Une stratégie pour votre premier déclencheur',
+    pendingTitle: 'Une stratégie pour votre principal déclencheur',
     pendingBody:
       'Quand vous aurez choisi {{count}} fois le même déclencheur, sa stratégie s’affichera ici.',
     showAll: 'Toutes mes stratégies',
@@ -39,12 +39,12 @@ export const insights: typeof english = {
     nextMonth: 'Mois suivant',
     previousYear: 'Un an avant',
     nextYear: 'Un an après',
-    legend: { withinQuota: 'Dans l’objectif', overQuota: 'Au-dessus', unlogged: 'Non notés' },
+    legend: { withinQuota: 'Dans l’objectif', overQuota: 'Au-delà', unlogged: 'Non notés' },
     pending: 'Chaque journée reçoit son repère une fois terminée.',
     day: {
       withinQuota: '{{day}}, {{smoked}} sur {{quota}}, dans l’objectif',
       smokeFree: '{{day}}, sans cigarette',
-      overQuota: '{{day}}, {{smoked}} sur {{quota}}, au-dessus de l’objectif',
+      overQuota: '{{day}}, {{smoked}} sur {{quota}}, au-delà de l’objectif',
       noQuota: '{{day}}, {{smoked}} au total, avant votre programme',
       unlogged: '{{day}}, non noté, rattraper',
       today: '{{day}}, {{smoked}} sur {{quota}} pour l’instant',
@@ -56,8 +56,8 @@ export const insights: typeof english = {
     showAllLabel: 'Tout voir : étapes',
     summary: 'Étapes franchies : {{reached}} sur {{total}}',
     explanation:
-      'Chaque journée entière s’ajoute à vos totaux le lendemain. Un jour difficile ne vous retire jamais une étape.',
-    reached: 'Étape franchie',
+      'Chaque journée complète s’ajoute à vos totaux le lendemain. Un jour difficile ne vous retire jamais une étape.',
+    reached: 'Franchie',
     progress: '{{progress}} sur {{threshold}}',
     newTitle_one: 'Une nouvelle étape franchie',
     newTitle_other: '{{count}} nouvelles étapes franchies',

@@ -38,7 +38,7 @@ export const profile: typeof english = {
   pause: {
     title: 'Faire un palier',
     body: 'Restez quelque temps à {{quota}} par jour. Votre programme reprendra là où il en était.',
-    start: 'Garder {{count}} jours',
+    start: 'Palier de {{count}} jours',
     started: 'Votre objectif reste le même encore {{count}} jours',
     runningTitle: 'Palier en cours',
     runningBody:
@@ -47,7 +47,7 @@ export const profile: typeof english = {
     ended: 'Votre programme reprend',
   },
   baseline: {
-    title: 'Avant de commencer',
+    title: 'Avant Calando',
     value: '{{count}} par jour',
     question: 'Combien en fumiez-vous par jour ?',
     note: 'Vos économies sont calculées à partir de ce nombre. Il ne change pas votre objectif du jour.',
@@ -65,7 +65,7 @@ export const profile: typeof english = {
   scope: {
     title: 'À partir de quand ?',
     fromToday: 'Dès aujourd’hui',
-    fromStart: 'Corriger depuis le début',
+    fromStart: 'Depuis le début',
     fromTodayHint: 'Les jours passés gardent leurs économies.',
     fromStartHint:
       'Pour une erreur de saisie : ce que vous avez modifié remplace toutes les anciennes valeurs, et vos économies passées sont recalculées.',
@@ -90,7 +90,7 @@ export const profile: typeof english = {
     restoreDone: 'Déclencheur rétabli',
   },
   about: {
-    title: 'À propos et avis de santé',
+    title: 'À propos et santé',
     version: 'Calando, version {{version}}',
     tagline: 'En musique, calando veut dire de plus en plus doux, de plus en plus lent.',
     privacy: 'Votre vie privée',

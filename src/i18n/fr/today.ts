@@ -1,11 +1,11 @@
 import type { today as english } from '../en/today';
 
 export const today: typeof english = {
-  greeting: { morning: 'Bonjour', afternoon: 'Bon après-midi', evening: 'Bonsoir' },
+  greeting: { morning: 'Bonjour', afternoon: 'Bonjour', evening: 'Bonsoir' },
   countLabel: '{{smoked}} sur {{quota}} aujourd’hui',
   countCaption_one: 'cigarette aujourd’hui',
   countCaption_other: 'cigarettes aujourd’hui',
-  overQuota: 'Au-delà de l’objectif, demain est un autre jour',
+  overQuota: 'Au-delà de l’objectif, ça arrive',
   zeroQuota: 'Objectif : une journée sans cigarette',
   sinceLast: {
     justNow: 'La dernière à l’instant',
@@ -14,7 +14,7 @@ export const today: typeof english = {
     days_one: '{{count}} jour et {{hours}} h depuis la dernière',
     days_other: '{{count}} jours et {{hours}} h depuis la dernière',
   },
-  saved: 'Économies',
+  saved: 'Économie',
   resisted: 'Tenu bon',
   timeline: {
     title: 'Votre journée',
@@ -43,7 +43,7 @@ export const today: typeof english = {
   slowerPace: {
     title: 'Envie d’un rythme plus doux ?',
     body: 'Le programme s’adapte à vous. Vous pouvez garder l’objectif du jour quelque temps, ou avancer plus lentement.',
-    pause: 'Garder 3 jours',
+    pause: 'Palier de 3 jours',
     replan: 'Ralentir',
     dismiss: 'Non merci',
     paused: 'Votre objectif reste le même encore 3 jours',

@@ -30,9 +30,7 @@ export const tracking: typeof english = {
   cravings: {
     title: 'Envies surmontées',
     chartLabel: 'Envies surmontées par jour',
-    outcomes: 'Vous avez tenu bon {{resisted}} et fumé {{smoked}}.',
-    times_one: '{{count}} fois',
-    times_other: '{{count}} fois',
+    outcomes: 'Tenu bon : {{resisted}}. Suivies d’une cigarette : {{smoked}}.',
     none: 'Aucune envie notée.',
   },
   ranking: {
@@ -75,9 +73,9 @@ export const tracking: typeof english = {
       resisted: 'Tenu bon',
       smoked: 'Envie, puis cigarette',
       duration: 'Respiration : {{duration}}',
-      hint: 'À {{time}}, vous avez respiré pendant {{duration}}.',
+      hint: 'À {{time}}, {{duration}} de respiration guidée.',
       linkedHint:
-        'À {{time}}, vous avez respiré pendant {{duration}}. Si vous supprimez cette envie, la cigarette reste notée.',
+        'À {{time}}, {{duration}} de respiration guidée. Si vous supprimez cette envie, la cigarette reste notée.',
     },
     smokeFree: 'Journée sans cigarette',
     smokeFreeDetail: 'Vous l’avez confirmé',

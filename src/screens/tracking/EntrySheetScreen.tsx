@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { BackfilledGroupSheet } from '../../components/entries/BackfilledGroupSheet';
 import { CigaretteSheet } from '../../components/entries/CigaretteSheet';
 import { EntrySheet } from '../../components/entries/EntrySheet';
-import { formatDuration } from '../../domain/cravingTimer';
+import { formatElapsedTime } from '../../i18n/formatElapsedTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 
@@ -21,7 +21,7 @@ export function EntrySheetScreen({ route }: RootScreenProps<'EntrySheet'>) {
       const { cigaretteId, durationSec, startedAt } = entry.craving;
       const subtitle = t(`tracking.entry.craving.${cigaretteId === null ? 'hint' : 'linkedHint'}`, {
         time: formatTime(startedAt),
-        duration: formatDuration(durationSec),
+        duration: formatElapsedTime(durationSec),
       });
       return <EntrySheet entry={entry} subtitle={subtitle} />;
     }

@@ -130,7 +130,7 @@ test('"I smoked" at 100 saves the craving without a link and shows the limit', a
   const { readEntries } = await openOutcomes({ cigarettes });
   await pressButton('I smoked');
   expect((await readEntries()).cravings).toMatchObject([{ outcome: 'smoked', cigaretteId: null }]);
-  expect(screen.getByText(/^A day holds up to 100 cigarettes/)).toBeOnTheScreen();
+  expect(screen.getByText(/^You can log up to 100 a day/)).toBeOnTheScreen();
 });
 
 test.each(['I held on', 'I smoked'])(

@@ -70,7 +70,7 @@ describe('preview', () => {
       'Cigarettes: 4',
       'Smoke-free day: 1',
       'Already in your log: 1',
-      'Still to come: 1',
+      'Dated in the future: 1',
       'Over 100 in a day: 1',
       'Could not be read: 1',
     ]) {

@@ -18,7 +18,7 @@ async function openProfileScreen(buttonNames: (string | RegExp)[]) {
 
 test.each([
   { form: 'plan', buttons: ['Edit your plan'], label: 'Type a number: Start from' },
-  { form: 'baseline', buttons: [/^Before I started/], label: /^Type a number: How many/ },
+  { form: 'baseline', buttons: [/^Before Calando/], label: /^Type a number: How many/ },
   { form: 'pack', buttons: [/^Pack/], label: 'Pack price' },
   { form: 'new trigger', buttons: [/^Triggers/, 'Add a trigger'], label: 'Name' },
   { form: 'rename', buttons: [/^Triggers/, 'Rename Driving'], label: 'Name' },

@@ -118,7 +118,7 @@ describe('pause', () => {
 
 describe('baseline form', () => {
   async function saveBaselineOf25() {
-    const services = await openForm('Before I started, 20 a day');
+    const services = await openForm('Before Calando, 20 a day');
     await enterNumber(BASELINE_QUESTION, 25);
     await pressButton('Save');
     return services;
@@ -129,7 +129,7 @@ describe('baseline form', () => {
 
     await pressButton('Keep my plan');
 
-    expect(screen.getByRole('button', { name: 'Before I started, 25 a day' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Before Calando, 25 a day' })).toBeOnTheScreen();
     expect((await services.readStoredState()).plans).toMatchObject([{ baselinePerDay: 20 }]);
   });
 
@@ -143,7 +143,7 @@ describe('baseline form', () => {
   });
 
   test('an unchanged baseline offers nothing', async () => {
-    await openForm(/^Before I started/);
+    await openForm(/^Before Calando/);
 
     await pressButton('Save');
 
@@ -182,7 +182,7 @@ describe('pack form', () => {
   test('a correction from the start rewrites the only period and keeps the plan', async () => {
     const services = await openForm(/^Pack/);
     await enterNumber('Cigarettes per pack', 25);
-    await pressControl('radio', 'Correct it from the start');
+    await pressControl('radio', 'From the start');
 
     await pressButton('Save');
 

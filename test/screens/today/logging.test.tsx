@@ -78,7 +78,7 @@ describe('+1', () => {
 
   test('is refused with a message at 100', async () => {
     await openTriggerSheet({ cigarettes: buildCigarettes(100, '2026-03-10T09:00+01:00') });
-    expect(screen.getByText(/^A day holds up to 100 cigarettes/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You can log up to 100 a day/)).toBeOnTheScreen();
     expect(screen.getByLabelText('100 of 20 today')).toBeOnTheScreen();
   });
 

@@ -170,7 +170,7 @@ describe('the offer of a slower pace', () => {
 
   test('is translated', async () => {
     await renderApp({ ...overQuotaLog, languageTag: 'fr-FR' });
-    expect(screen.getByRole('button', { name: 'Garder 3 jours' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Palier de 3 jours' })).toBeOnTheScreen();
   });
 
   test.each(['Hold for 3 days', 'Slow my plan', 'No thanks'])(

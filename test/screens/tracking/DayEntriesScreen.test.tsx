@@ -11,7 +11,7 @@ import {
 } from '../../support/renderApp';
 
 const CIGARETTE_ROW = 'Cigarette, Coffee, 09:15';
-const CRAVING_ROW = 'Held on, Breathed for 2:00, 16:00';
+const CRAVING_ROW = 'Held on, Breathed for 2 min, 16:00';
 const GROUP_ROW = '12 cigarettes, Party · time unknown';
 
 const cigarette = buildCigarette('2026-03-09T09:15:30+01:00', { triggerIds: ['coffee'] });

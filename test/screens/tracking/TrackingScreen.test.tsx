@@ -210,7 +210,7 @@ test('history starts at an entry before the first plan, which has no quota', asy
 test('Today, Tracking and day detail agree on every figure', async () => {
   await renderApp(HISTORY);
   expect(screen.getByLabelText('7 of 12 today')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Saved so far: €7.80')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Saved today: €7.80')).toBeOnTheScreen();
   expect(screen.getByLabelText('Held on: 2')).toBeOnTheScreen();
 
   await openTab('Tracking');
