@@ -12,7 +12,12 @@ import {
 } from '../domain/daySummary';
 import { sumDays } from '../domain/dayTotals';
 import type { DayKey } from '../domain/model';
-import { computeRangeTotals, type RangeDayCount, type RangeTotals } from '../domain/rangeTotals';
+import {
+  computeRangeTotals,
+  RANGE_DAY_COUNTS,
+  type RangeDayCount,
+  type RangeTotals,
+} from '../domain/rangeTotals';
 import type { TriggerCounts } from '../domain/triggers';
 import { selectDayCounts, selectTriggerCounts } from '../services/storage/countQueries';
 import { selectEntries, selectFirstEntryDay } from '../services/storage/entryQueries';
@@ -44,6 +49,16 @@ export async function loadTrackingOverview(
   const days = summarizeDays(clippedRange, dayCounts, context);
   const totals = computeRangeTotals(days);
   return { rangeDayCount, hasEntries: firstEntryDay !== null, days, totals, triggerCounts };
+}
+
+/** Every range at once, so that a range switch waits for no query. */
+export function loadTrackingOverviews(
+  database: SqlDatabase,
+  context: SummaryContext,
+): Promise<TrackingOverview[]> {
+  return Promise.all(
+    RANGE_DAY_COUNTS.map((dayCount) => loadTrackingOverview(database, context, dayCount)),
+  );
 }
 
 /** Reads the whole history, so keep it off the path of a tap. */

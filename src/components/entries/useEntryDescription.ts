@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { formatElapsedTime } from '../../i18n/formatElapsedTime';
 import { listTriggerIds, type DayEntry } from '../../domain/dayEntries';
 import type { Cigarette } from '../../domain/model';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLabeledTriggers } from '../../hooks/useLabeledTriggers';
+import { formatElapsedTime } from '../../i18n/formatElapsedTime';
 import type { IconName } from '../common/AppIcon';
 import type { Tone } from '../common/IconTile';
 import { getTriggerIcon } from '../triggers/getTriggerIcon';

@@ -76,7 +76,7 @@ function useListItems(overview: TrackingOverview): ListItem[] {
   }, [deferredOverview, triggers, compareLabels]);
 }
 
-/** The whole tab as one list. It is memoized, so a range switch renders nothing until its result. */
+/** The whole tab as one list. It is memoized, so a change of tab does not render it. */
 export const TrackingList = memo(function TrackingList(props: TrackingChartsProps) {
   return (
     <FlashList

@@ -75,7 +75,23 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>) {
   }
 
   return (
-    <ScreenFrame header={header}>
+    <ScreenFrame
+      header={header}
+      footer={
+        <>
+          {' '}
+          <ActionButton
+            label={t(
+              progressKey ?? (hasProfile ? 'backup.restore.replace' : 'backup.restore.confirm'),
+            )}
+            variant={hasProfile ? 'danger' : 'primary'}
+            isBusy={isBusy}
+            onPress={() => confirmRestore(result.backup)}
+          />
+          {!isBusy && <TextLink label={t('backup.restore.chooseAnother')} onPress={chooseFile} />}
+        </>
+      }
+    >
       <RestorePreviewCard summary={result.summary} />
       {hasProfile && (
         <SurfaceCard>
@@ -91,13 +107,6 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>) {
           />
         </SurfaceCard>
       )}
-      <ActionButton
-        label={t(progressKey ?? (hasProfile ? 'backup.restore.replace' : 'backup.restore.confirm'))}
-        variant={hasProfile ? 'danger' : 'primary'}
-        isBusy={isBusy}
-        onPress={() => confirmRestore(result.backup)}
-      />
-      {!isBusy && <TextLink label={t('backup.restore.chooseAnother')} onPress={chooseFile} />}
     </ScreenFrame>
   );
 }

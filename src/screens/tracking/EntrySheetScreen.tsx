@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { BackfilledGroupSheet } from '../../components/entries/BackfilledGroupSheet';
 import { CigaretteSheet } from '../../components/entries/CigaretteSheet';
 import { EntrySheet } from '../../components/entries/EntrySheet';
-import { formatElapsedTime } from '../../i18n/formatElapsedTime';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatElapsedTime } from '../../i18n/formatElapsedTime';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 
 export function EntrySheetScreen({ route }: RootScreenProps<'EntrySheet'>) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/common/ActionButton';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
@@ -11,24 +11,20 @@ import { getBackfillRange } from '../../domain/backfill';
 import type { RangeDayCount } from '../../domain/rangeTotals';
 import { useAppState } from '../../hooks/useAppStore';
 import { useStateQuery } from '../../hooks/useStateQuery';
-import { loadTrackingOverview } from '../../store/trackingQueries';
+import { loadTrackingOverviews } from '../../store/trackingQueries';
 
 export function TrackingScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [rangeDayCount, setRangeDayCount] = useState<RangeDayCount>(7);
-  const query = useStateQuery(
-    useCallback(
-      (database, state) => loadTrackingOverview(database, state, rangeDayCount),
-      [rangeDayCount],
-    ),
-  );
+  const query = useStateQuery(loadTrackingOverviews);
+  const overview = query.data?.find((item) => item.rangeDayCount === rangeDayCount);
   const hasPastDay = useAppState(getBackfillRange) !== null;
 
-  if (query.data?.hasEntries) {
+  if (overview?.hasEntries) {
     return (
       <ScreenFrame isScrollable={false}>
-        <TrackingList overview={query.data} onRangeChange={setRangeDayCount} />
+        <TrackingList overview={overview} onRangeChange={setRangeDayCount} />
       </ScreenFrame>
     );
   }
