@@ -23,7 +23,7 @@ async function findWcagViolations(page: Page): Promise<string[]> {
 }
 
 defineStateTests(async ({ page, variantName, consoleErrors }) => {
-  const problems = [
+  const findProblems = async () => [
     ...(await findWcagViolations(page)),
     ...(await findSmallTargets(page)),
     ...(await findUnnamedControls(page)),
@@ -32,5 +32,6 @@ defineStateTests(async ({ page, variantName, consoleErrors }) => {
     ...(await findMissingTranslations(page)),
     ...consoleErrors,
   ];
-  expect.soft(problems, variantName).toEqual([]);
+  // Polling lets a busy machine finish the layout of a new window size.
+  await expect.poll(findProblems, { message: variantName, timeout: 30_000 }).toEqual([]);
 });

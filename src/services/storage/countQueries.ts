@@ -1,16 +1,21 @@
 /** Aggregates entries in SQL, so that the cost follows the range and not the whole history. */
 import type { DayCounts } from '../../domain/daySummary';
-import type { DayRange } from '../../domain/model';
+import type { DayKey, DayRange } from '../../domain/model';
 import type { TriggerCounts } from '../../domain/triggers';
 import type { SqlDatabase } from './SqlDatabase';
-import type { StoredRow } from './storedState';
 
-/** One item per day of `range` that has a row, in date order. */
-export async function selectDayCounts(
-  database: SqlDatabase,
-  { startDay, endDay }: DayRange,
-): Promise<DayCounts[]> {
-  const rows = await database.selectRows<StoredRow<DayCounts>>(
+/** The counts of one day in one table. */
+type CountTuple = [
+  dayKey: DayKey,
+  smokedCount: number,
+  resistedCount: number,
+  smokedCravingCount: number,
+  smokeFreeCount: number,
+];
+
+/** Over ten years, one JSON value merged in JavaScript is faster than rows grouped again in SQL. */
+async function selectCountTuples(database: SqlDatabase, range: DayRange): Promise<CountTuple[]> {
+  const [row] = await database.selectRows<{ tuples: string }>(
     `WITH counts (dayKey, smoked, resisted, smokedCravings, smokeFree) AS (
        SELECT dayKey, count(*), 0, 0, 0
        FROM cigarettes WHERE dayKey BETWEEN ?1 AND ?2 GROUP BY dayKey
@@ -20,12 +25,31 @@ export async function selectDayCounts(
        UNION ALL
        SELECT dayKey, 0, 0, 0, 1 FROM smokeFreeDays WHERE dayKey BETWEEN ?1 AND ?2
      )
-     SELECT dayKey, sum(smoked) AS smokedCount, sum(resisted) AS resistedCount,
-       sum(smokedCravings) AS smokedCravingCount, max(smokeFree) AS hasSmokeFreeRow
-     FROM counts GROUP BY dayKey ORDER BY dayKey`,
-    [startDay, endDay],
+     SELECT json_group_array(json_array(dayKey, smoked, resisted, smokedCravings, smokeFree))
+       AS tuples FROM counts`,
+    [range.startDay, range.endDay],
   );
-  return rows.map((row) => ({ ...row, hasSmokeFreeRow: row.hasSmokeFreeRow === 1 }));
+  return JSON.parse(row?.tuples ?? '[]') as CountTuple[];
+}
+
+/** One item per day of `range` that has a row, in date order. */
+export async function selectDayCounts(
+  database: SqlDatabase,
+  range: DayRange,
+): Promise<DayCounts[]> {
+  const tuples = await selectCountTuples(database, range);
+  const countsByDay = new Map<DayKey, DayCounts>();
+  for (const [dayKey, smoked, resisted, smokedCravings, smokeFree] of tuples) {
+    const counts = countsByDay.get(dayKey);
+    countsByDay.set(dayKey, {
+      dayKey,
+      smokedCount: smoked + (counts?.smokedCount ?? 0),
+      resistedCount: resisted + (counts?.resistedCount ?? 0),
+      smokedCravingCount: smokedCravings + (counts?.smokedCravingCount ?? 0),
+      hasSmokeFreeRow: smokeFree > 0 || counts?.hasSmokeFreeRow === true,
+    });
+  }
+  return [...countsByDay.values()].sort((left, right) => (left.dayKey < right.dayKey ? -1 : 1));
 }
 
 export async function selectTriggerCounts(
