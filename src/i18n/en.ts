@@ -10,7 +10,7 @@ import { notifications } from './en/notifications';
 import { onboarding } from './en/onboarding';
 import { profile } from './en/profile';
 import { report } from './en/report';
-import { today } from './en/today';
+import { todayTab } from './en/today';
 import { tracking } from './en/tracking';
 import { triggers } from './en/triggers';
 
@@ -27,7 +27,7 @@ export const en = {
   onboarding,
   profile,
   report,
-  today,
+  today: todayTab,
   tracking,
   triggers,
 };

@@ -10,7 +10,7 @@ import { notifications } from './fr/notifications';
 import { onboarding } from './fr/onboarding';
 import { profile } from './fr/profile';
 import { report } from './fr/report';
-import { today } from './fr/today';
+import { todayTab } from './fr/today';
 import { tracking } from './fr/tracking';
 import { triggers } from './fr/triggers';
 
@@ -27,7 +27,7 @@ export const fr = {
   onboarding,
   profile,
   report,
-  today,
+  today: todayTab,
   tracking,
   triggers,
 };

@@ -1,4 +1,4 @@
-export const today = {
+export const todayTab = {
   greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   countLabel: '{{smoked}} of {{quota}} today',
   countCaption_one: 'cigarette today',

@@ -1,6 +1,6 @@
-import type { today as english } from '../en/today';
+import type { todayTab as english } from '../en/today';
 
-export const today: typeof english = {
+export const todayTab: typeof english = {
   greeting: { morning: 'Bonjour', afternoon: 'Bonjour', evening: 'Bonsoir' },
   countLabel: '{{smoked}} sur {{quota}} aujourd’hui',
   countCaption_one: 'cigarette aujourd’hui',
