@@ -37,6 +37,11 @@ function ToastCard({ toast }: { toast: Toast }) {
 
   return (
     <FadeInView startOffset={-SPACING_SCALE.lg} style={styles.card}>
+      <AppIcon
+        name={kind === 'error' ? 'alert-circle' : 'checkmark-circle'}
+        size={24}
+        color={kind === 'error' ? 'warning' : 'success'}
+      />
       {/* A tap outside Undo uncovers the content. A screen reader reaches that content anyway. */}
       <Pressable
         testID="toastDismissal"
@@ -44,11 +49,6 @@ function ToastCard({ toast }: { toast: Toast }) {
         tabIndex={-1}
         onPress={() => hideToast(store, toast)}
         style={styles.dismissal}
-      />
-      <AppIcon
-        name={kind === 'error' ? 'alert-circle' : 'checkmark-circle'}
-        size={24}
-        color={kind === 'error' ? 'warning' : 'success'}
       />
       <View style={styles.content}>
         <AppText
