@@ -8,7 +8,7 @@ export function RestoreRefusalNotice({ result }: { result: RestoreRefusal }) {
   const { t } = useTranslation();
   const title = t(`backup.refusals.${result.refusal}.title`);
   const cause = t(`backup.refusals.${result.refusal}.body`, {
-    path: result.refusal === 'damaged' ? result.path : '',
+    path: result.refusal === 'damaged' ? result.path.replaceAll('.', ' › ') : '',
   });
   const body = `${cause} ${t('backup.refusals.unchanged')}`;
 
