@@ -79,7 +79,6 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>) {
       header={header}
       footer={
         <>
-          {' '}
           <ActionButton
             label={t(
               progressKey ?? (hasProfile ? 'backup.restore.replace' : 'backup.restore.confirm'),
