@@ -14,9 +14,9 @@ export function invertEntryChange({ removed, added }: EntryChange): EntryChange 
   return { removed: added, added: removed, isUndo: true };
 }
 
-/** The days that have more cigarettes after `change` than before. */
-export function listIncreasedDays({ removed, added }: EntryChange): DayKey[] {
+/** The number of cigarettes that the change adds, for each day whose count increases. */
+export function computeCountIncreases({ removed, added }: EntryChange): Map<DayKey, number> {
   const deltaByDay = new Tally(added?.cigarettes?.map(({ dayKey }) => dayKey));
   removed?.cigarettes?.forEach(({ dayKey }) => deltaByDay.addCount(dayKey, -1));
-  return deltaByDay.listCounts().flatMap(([dayKey, delta]) => (delta > 0 ? [dayKey] : []));
+  return new Map(deltaByDay.listCounts().filter(([, delta]) => delta > 0));
 }

@@ -1,6 +1,6 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import type { DatabaseCallback } from '../services/storage/SqlDatabase';
+import type { SqlDatabase } from '../services/storage/SqlDatabase';
 import { useAppStore } from './useAppStore';
 
 export interface QueryState<Data> {
@@ -20,7 +20,9 @@ function useIsRouteSelected(): boolean {
  * Runs `query`, and again after each write while the screen is selected. `query` must be memoized.
  * It should return everything that the screen shows, because `data` lags when its parameters change.
  */
-export function useRepositoryQuery<Data>(query: DatabaseCallback<Data>): QueryState<Data> {
+export function useRepositoryQuery<Data>(
+  query: (database: SqlDatabase) => Promise<Data>,
+): QueryState<Data> {
   const store = useAppStore();
   const isSelected = useIsRouteSelected();
   const [result, setResult] = useState<{ data?: Data; hasFailed: boolean }>({ hasFailed: false });

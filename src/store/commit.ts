@@ -3,7 +3,7 @@ import { getDayKey } from '../domain/calendar';
 import { invertEntryChange, type EntryChange } from '../domain/entryChange';
 import type { StoredState } from '../domain/model';
 import { applyEntryChange } from '../services/storage/entryWrites';
-import type { DatabaseCallback, SqlDatabase } from '../services/storage/SqlDatabase';
+import type { DatabaseCallback, IdGenerator, SqlDatabase } from '../services/storage/SqlDatabase';
 import { selectStoredState } from '../services/storage/storedState';
 import type { AppStore } from './createAppStore';
 
@@ -29,8 +29,8 @@ export async function commitTransaction<Result>(
   callback: DatabaseCallback<Result>,
 ): Promise<Result> {
   const { result, storedState } = await store.services.repository.runTransaction(
-    async (database) => ({
-      result: await callback(database),
+    async (database, generateId) => ({
+      result: await callback(database, generateId),
       storedState: await selectStoredState(database),
     }),
   );
@@ -41,10 +41,13 @@ export async function commitTransaction<Result>(
 /** Builds a change to the entries and applies it, in one transaction. */
 export async function commitEntryChange(
   store: AppStore,
-  buildChange: (database: SqlDatabase) => EntryChange | Promise<EntryChange>,
+  buildChange: (
+    database: SqlDatabase,
+    generateId: IdGenerator,
+  ) => EntryChange | Promise<EntryChange>,
 ): Promise<CommittedChange> {
-  const change = await store.services.repository.runTransaction(async (database) =>
-    applyEntryChange(database, await buildChange(database)),
+  const change = await store.services.repository.runTransaction(async (database, generateId) =>
+    applyEntryChange(database, await buildChange(database, generateId)),
   );
   store.setState(({ dataVersion }) => ({ dataVersion: dataVersion + 1 }));
   return {

@@ -4,12 +4,7 @@ import { copingPlanSchema, reasonTextSchema } from '../domain/coping';
 import { MAX_REASON_COUNT } from '../domain/limits';
 import type { Reason } from '../domain/model';
 import { RuleError } from '../domain/RuleError';
-import {
-  createIdGenerator,
-  deleteRows,
-  insertRows,
-  updateRows,
-} from '../services/storage/statements';
+import { deleteRows, insertRows, updateRows } from '../services/storage/statements';
 import { selectReasons } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
@@ -35,8 +30,7 @@ function replaceReasons(
   store: AppStore,
   buildReasons: (reasons: Reason[], generateId: () => string) => Reason[],
 ): Promise<void> {
-  return commitTransaction(store, async (database) => {
-    const generateId = await createIdGenerator(database);
+  return commitTransaction(store, async (database, generateId) => {
     const reasons = await selectReasons(database);
     const newReasons = buildReasons(reasons, generateId);
     if (newReasons.length > MAX_REASON_COUNT) {

@@ -7,7 +7,6 @@ import type { Cigarette, EntrySet } from '../domain/model';
 import { RuleError } from '../domain/RuleError';
 import { selectEntries } from '../services/storage/entryQueries';
 import type { SqlDatabase } from '../services/storage/SqlDatabase';
-import { createIdGenerator } from '../services/storage/statements';
 import { commitEntryChange, type CommittedChange } from './commit';
 import type { AppStore } from './createAppStore';
 import { loadDayEntries } from './trackingQueries';
@@ -64,8 +63,7 @@ export async function backfillDay(
     triggerIds,
     createdAt: Date.now(),
   };
-  return commitEntryChange(store, async (database) => {
-    const generateId = await createIdGenerator(database);
+  return commitEntryChange(store, async (database, generateId) => {
     const stored = await selectEntries(database, getSingleDayRange(dayKey));
     return {
       removed: { cigarettes: stored.cigarettes, smokeFreeDays: stored.smokeFreeDays },

@@ -67,8 +67,8 @@ export async function previewImport(
   try {
     const zonedNow = getZonedNow(store.getState());
     const history = parseHistoryFile(result.text, { timeZone: zonedNow.timeZone, dateOrder });
-    const { added, ...plan } = await store.services.repository.runQuery((database) =>
-      selectImportPlan(database, history, zonedNow),
+    const { added, ...plan } = await store.services.repository.runQuery((database, generateId) =>
+      selectImportPlan(database, history, zonedNow, generateId),
     );
     const summary = summarizeImport(added);
     return { status: 'preview', file, dateOrder, history, summary, ...plan };
@@ -85,8 +85,8 @@ export async function importHistory(
   store: AppStore,
   history: ParsedHistory,
 ): Promise<CompletedImport> {
-  const insertedHistory = await commitTransaction(store, (database) =>
-    insertHistory(database, history, getZonedNow(store.getState())),
+  const insertedHistory = await commitTransaction(store, (database, generateId) =>
+    insertHistory(database, history, getZonedNow(store.getState()), generateId),
   );
   return {
     status: 'completed',

@@ -5,7 +5,6 @@ import type { Cigarette, Craving } from '../domain/model';
 import { RuleError } from '../domain/RuleError';
 import { selectDayCounts } from '../services/storage/countQueries';
 import { selectCigarette } from '../services/storage/entryQueries';
-import { createIdGenerator } from '../services/storage/statements';
 import { commitEntryChange, type CommittedChange } from './commit';
 import type { AppStore } from './createAppStore';
 
@@ -24,12 +23,9 @@ function buildCigarette(
 }
 
 function addCigarette(store: AppStore, smokedAt: number, source: Cigarette['source']) {
-  return commitEntryChange(store, async (database) => {
-    const generateId = await createIdGenerator(database);
-    return {
-      added: { cigarettes: [buildCigarette(store, { id: generateId(), smokedAt, source })] },
-    };
-  });
+  return commitEntryChange(store, (_database, generateId) => ({
+    added: { cigarettes: [buildCigarette(store, { id: generateId(), smokedAt, source })] },
+  }));
 }
 
 export function logCigarette(store: AppStore): Promise<CommittedChange> {
@@ -50,8 +46,7 @@ export function logCraving(
   fields: Pick<Craving, 'startedAt' | 'durationSec' | 'outcome'>,
 ): Promise<CommittedChange> {
   const smokedAt = Date.now();
-  return commitEntryChange(store, async (database) => {
-    const generateId = await createIdGenerator(database);
+  return commitEntryChange(store, async (database, generateId) => {
     const dayKey = getDayKey(fields.startedAt, store.getState().timeZone);
     const craving = { ...fields, id: generateId(), dayKey, cigaretteId: null };
     const cigarette = buildCigarette(store, { id: generateId(), smokedAt, source: 'craving' });

@@ -1,6 +1,6 @@
 import { getDayKey } from '../domain/calendar';
 import { getPlanParameters, onboardingSchema, type OnboardingValues } from '../domain/onboarding';
-import { createIdGenerator, insertRows, updateRows } from '../services/storage/statements';
+import { insertRows, updateRows } from '../services/storage/statements';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
 
@@ -12,8 +12,7 @@ export async function completeOnboarding(store: AppStore, values: OnboardingValu
   const { timeZone } = store.getState();
   const todayKey = getDayKey(onboardedAt, timeZone);
 
-  await commitTransaction(store, async (database) => {
-    const generateId = await createIdGenerator(database);
+  await commitTransaction(store, async (database, generateId) => {
     await insertRows(database, 'profile', [
       { id: generateId(), currency, language: 'system', theme: 'system', onboardedAt },
     ]);

@@ -11,12 +11,7 @@ import {
 import { getActivePlan, type QuotaHistory } from '../domain/quota';
 import { RuleError } from '../domain/RuleError';
 import type { SqlDatabase } from '../services/storage/SqlDatabase';
-import {
-  createIdGenerator,
-  deleteRows,
-  insertRows,
-  updateRows,
-} from '../services/storage/statements';
+import { deleteRows, insertRows, updateRows } from '../services/storage/statements';
 import { selectStoredState } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
@@ -40,7 +35,7 @@ async function truncateRunningPause(database: SqlDatabase, pauses: PlanPause[], 
 /** Resolves to true when a new plan starts today, and to false when `values` change nothing. */
 export function savePlan(store: AppStore, values: PlanFormValues): Promise<boolean> {
   const { todayKey } = store.getState();
-  return commitTransaction(store, async (database) => {
+  return commitTransaction(store, async (database, generateId) => {
     const parameters = planFormSchema.parse(values);
     const history = await selectStoredState(database);
     if (!shouldReplan(history, todayKey, parameters)) {
@@ -55,7 +50,6 @@ export function savePlan(store: AppStore, values: PlanFormValues): Promise<boole
     } else {
       await updateRows(database, 'plans', { supersededAt: todayKey }, { id });
     }
-    const generateId = await createIdGenerator(database);
     await insertRows(database, 'plans', [
       { ...parameters, id: generateId(), startDate: todayKey, isTargetKept: false },
     ]);

@@ -9,7 +9,7 @@ import {
 } from '../domain/triggers';
 import { labelTriggers } from '../i18n/labelTriggers';
 import type { SqlDatabase } from '../services/storage/SqlDatabase';
-import { createIdGenerator, insertRows, updateRows } from '../services/storage/statements';
+import { insertRows, updateRows } from '../services/storage/statements';
 import { selectTriggers } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
@@ -24,7 +24,7 @@ async function selectLabeledTriggers(
 
 /** Returns the id of the trigger. A label that exists selects or restores that trigger instead. */
 export function addCustomTrigger(store: AppStore, text: string): Promise<string> {
-  return commitTransaction(store, async (database) => {
+  return commitTransaction(store, async (database, generateId) => {
     const triggers = await selectLabeledTriggers(store, database);
     const labelError = validateNewTrigger(triggers, text);
     if (labelError) {
@@ -35,7 +35,6 @@ export function addCustomTrigger(store: AppStore, text: string): Promise<string>
       await updateRows(database, 'triggers', { archived: false }, { id: duplicate.id });
       return duplicate.id;
     }
-    const generateId = await createIdGenerator(database);
     const trigger = { id: generateId(), customLabel: normalizeText(text), archived: false };
     await insertRows(database, 'triggers', [trigger]);
     return trigger.id;

@@ -34,10 +34,10 @@ export async function createTestServices(options: TestOptions = {}) {
 
   const repository = createRepository(() => Promise.resolve(database));
   if (profile) {
-    await repository.runTransaction(async (handle) => {
+    await repository.runTransaction(async (handle, generateId) => {
       const startDate = getDayKey(Date.now(), timeZone);
       await insertProfile(handle, { startDate, timeZone, ...profile });
-      await options.seed?.(handle);
+      await options.seed?.(handle, generateId);
       await insertEntries(handle, options);
     });
   }

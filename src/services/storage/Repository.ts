@@ -4,8 +4,9 @@
  */
 import { RuleError } from '../../domain/RuleError';
 import { createTaskQueue } from '../createTaskQueue';
+import { createIdGenerator } from './createIdGenerator';
 import { migrateSchema } from './schema';
-import type { DatabaseCallback, SqlDatabase } from './SqlDatabase';
+import type { DatabaseCallback, IdGenerator, SqlDatabase } from './SqlDatabase';
 import { StorageError } from './StorageError';
 
 /** A callback must use the handle that it receives: calling the repository inside it deadlocks. */
@@ -29,7 +30,7 @@ const CONNECTION_PRAGMAS = `
 
 async function runInTransaction<Result>(
   database: SqlDatabase,
-  callback: DatabaseCallback<Result>,
+  callback: (database: SqlDatabase) => Promise<Result>,
 ): Promise<Result> {
   await database.executeScript('BEGIN IMMEDIATE');
   try {
@@ -52,16 +53,16 @@ function throwTypedError(code: StorageError['code'], error: unknown): never {
 export function createRepository(openDatabase: () => Promise<SqlDatabase>): Repository {
   const enqueueTask = createTaskQueue();
   let connection: SqlDatabase | undefined;
-  let isMigrated = false;
+  let idGenerator: IdGenerator | undefined;
 
-  async function getMigratedDatabase(): Promise<SqlDatabase> {
+  async function prepareConnection(): Promise<[SqlDatabase, IdGenerator]> {
     connection ??= await openDatabase();
-    if (!isMigrated) {
+    if (!idGenerator) {
       await connection.executeScript(CONNECTION_PRAGMAS);
       await runInTransaction(connection, migrateSchema);
-      isMigrated = true;
+      idGenerator = await createIdGenerator(connection);
     }
-    return connection;
+    return [connection, idGenerator];
   }
 
   function enqueueOperation<Result>(
@@ -69,17 +70,21 @@ export function createRepository(openDatabase: () => Promise<SqlDatabase>): Repo
     operation: DatabaseCallback<Result>,
   ): Promise<Result> {
     return enqueueTask(async () => {
-      const database = await getMigratedDatabase().catch((error: unknown) =>
+      const [database, generateId] = await prepareConnection().catch((error: unknown) =>
         throwTypedError('openFailed', error),
       );
-      return operation(database).catch((error: unknown) => throwTypedError(errorCode, error));
+      return operation(database, generateId).catch((error: unknown) =>
+        throwTypedError(errorCode, error),
+      );
     });
   }
 
   return {
     runQuery: (callback) => enqueueOperation('readFailed', callback),
     runTransaction: (callback) =>
-      enqueueOperation('writeFailed', (database) => runInTransaction(database, callback)),
+      enqueueOperation('writeFailed', (database, generateId) =>
+        runInTransaction(database, () => callback(database, generateId)),
+      ),
     purgeDeletedRows: () =>
       enqueueOperation('writeFailed', (database) =>
         // VACUUM needs free disk space. The checkpoint does not, so it runs either way.

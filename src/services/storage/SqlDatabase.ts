@@ -8,5 +8,10 @@ export interface SqlDatabase {
   selectRows: <Row>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>;
 }
 
+export type IdGenerator = () => string;
+
 /** Reads or writes through a database handle that the repository provides. */
-export type DatabaseCallback<Result> = (database: SqlDatabase) => Promise<Result>;
+export type DatabaseCallback<Result> = (
+  database: SqlDatabase,
+  generateId: IdGenerator,
+) => Promise<Result>;

@@ -1,8 +1,11 @@
 /** Writes entries. Call these inside a transaction. */
-import { listIncreasedDays, type EntryChange } from '../../domain/entryChange';
+import { getCoveringRange } from '../../domain/calendar';
+import type { DayCounts } from '../../domain/daySummary';
+import { computeCountIncreases, type EntryChange } from '../../domain/entryChange';
 import { MAX_CIGARETTES_PER_DAY } from '../../domain/limits';
-import type { Cigarette, Craving, DayKey, EntrySet } from '../../domain/model';
+import type { Cigarette, Craving, EntrySet } from '../../domain/model';
 import { RuleError } from '../../domain/RuleError';
+import { selectDayCounts } from './countQueries';
 import type { SqlDatabase } from './SqlDatabase';
 import { deleteRows, insertRows } from './statements';
 
@@ -44,12 +47,29 @@ async function selectLinkedCravings(
   );
 }
 
-async function selectSmokeFreeDays(database: SqlDatabase, dayKeys: DayKey[]): Promise<DayKey[]> {
-  const rows = await database.selectRows<{ dayKey: DayKey }>(
-    'SELECT dayKey FROM smokeFreeDays WHERE dayKey IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(dayKeys)],
-  );
-  return rows.map(({ dayKey }) => dayKey);
+/** A day that gains cigarettes, with its count after the change. */
+type IncreasedDay = Pick<DayCounts, 'dayKey' | 'smokedCount' | 'hasSmokeFreeRow'>;
+
+async function selectIncreasedDays(
+  database: SqlDatabase,
+  change: EntryChange,
+): Promise<IncreasedDay[]> {
+  const increases = computeCountIncreases(change);
+  const range = getCoveringRange([...increases.keys()]);
+  const dayCounts = range ? await selectDayCounts(database, range) : [];
+  const countsByDay = new Map(dayCounts.map((counts) => [counts.dayKey, counts]));
+  return [...increases].map(([dayKey, increase]) => {
+    const { smokedCount = 0, hasSmokeFreeRow = false } = countsByDay.get(dayKey) ?? {};
+    return { dayKey, smokedCount: smokedCount + increase, hasSmokeFreeRow };
+  });
+}
+
+function assertDailyLimit(days: IncreasedDay[]): void {
+  const excessDay = days.find(({ smokedCount }) => smokedCount > MAX_CIGARETTES_PER_DAY);
+  if (excessDay) {
+    const message = `Day ${excessDay.dayKey} would have ${excessDay.smokedCount} cigarettes`;
+    throw new RuleError('dailyLimit', `${message}; the limit is ${MAX_CIGARETTES_PER_DAY}`);
+  }
 }
 
 /**
@@ -59,6 +79,7 @@ async function selectSmokeFreeDays(database: SqlDatabase, dayKeys: DayKey[]): Pr
 async function expandEntryChange(
   database: SqlDatabase,
   change: EntryChange,
+  increasedDays: IncreasedDay[],
 ): Promise<Required<Omit<EntryChange, 'isUndo'>>> {
   const { removed = {}, added = {} } = change;
   const removedCravingIds = new Set(listIds(removed.cravings));
@@ -69,7 +90,7 @@ async function expandEntryChange(
     const isCigaretteKept = added.cigarettes?.some(({ id }) => id === craving.cigaretteId);
     return isCigaretteKept ? craving : { ...craving, cigaretteId: null };
   });
-  const smokeFreeDays = await selectSmokeFreeDays(database, listIncreasedDays(change));
+  const smokeFreeDays = increasedDays.filter((day) => day.hasSmokeFreeRow).map((day) => day.dayKey);
   return {
     removed: {
       ...removed,
@@ -80,18 +101,6 @@ async function expandEntryChange(
   };
 }
 
-async function assertDailyLimit(database: SqlDatabase, dayKeys: DayKey[]): Promise<void> {
-  const [excessDay] = await database.selectRows<{ dayKey: DayKey; count: number }>(
-    `SELECT dayKey, count(*) AS count FROM cigarettes
-     WHERE dayKey IN (SELECT value FROM json_each(?)) GROUP BY dayKey HAVING count > ?`,
-    [JSON.stringify(dayKeys), MAX_CIGARETTES_PER_DAY],
-  );
-  if (excessDay) {
-    const message = `Day ${excessDay.dayKey} would have ${excessDay.count} cigarettes`;
-    throw new RuleError('dailyLimit', `${message}; the limit is ${MAX_CIGARETTES_PER_DAY}`);
-  }
-}
-
 /**
  * Applies `change` and returns it with its consequences, so that its inverse restores every row.
  * Throws a `RuleError` when a day would exceed the daily limit, except for an Undo.
@@ -100,11 +109,12 @@ export async function applyEntryChange(
   database: SqlDatabase,
   change: EntryChange,
 ): Promise<EntryChange> {
-  const expandedChange = await expandEntryChange(database, change);
+  const increasedDays = await selectIncreasedDays(database, change);
+  if (!change.isUndo) {
+    assertDailyLimit(increasedDays);
+  }
+  const expandedChange = await expandEntryChange(database, change, increasedDays);
   await deleteEntries(database, expandedChange.removed);
   await insertEntries(database, expandedChange.added);
-  if (!change.isUndo) {
-    await assertDailyLimit(database, listIncreasedDays(change));
-  }
   return expandedChange;
 }

@@ -5,8 +5,8 @@ import { convertHistoryZone, type ParsedHistory } from '../../domain/history/par
 import { planImport, type ImportPlan } from '../../domain/history/planImport';
 import { selectEntries } from './entryQueries';
 import { applyEntryChange } from './entryWrites';
-import type { SqlDatabase } from './SqlDatabase';
-import { createIdGenerator, insertRows } from './statements';
+import type { IdGenerator, SqlDatabase } from './SqlDatabase';
+import { insertRows } from './statements';
 import { selectTriggers } from './storedState';
 
 interface InsertedHistory {
@@ -19,12 +19,12 @@ export async function selectImportPlan(
   database: SqlDatabase,
   parsedHistory: ParsedHistory,
   zonedNow: ZonedNow,
+  generateId: IdGenerator,
 ): Promise<ImportPlan> {
   const history = convertHistoryZone(parsedHistory, zonedNow.timeZone);
   const range = getCoveringRange(history.records.map(({ dayKey }) => dayKey));
   const storedEntries = await selectEntries(database, range ?? ALL_DAYS);
   const triggers = await selectTriggers(database);
-  const generateId = await createIdGenerator(database);
   return planImport(history, { ...zonedNow, storedEntries, triggers, generateId });
 }
 
@@ -33,8 +33,9 @@ export async function insertHistory(
   database: SqlDatabase,
   history: ParsedHistory,
   zonedNow: ZonedNow,
+  generateId: IdGenerator,
 ): Promise<InsertedHistory> {
-  const plan = await selectImportPlan(database, history, zonedNow);
+  const plan = await selectImportPlan(database, history, zonedNow, generateId);
   await insertRows(database, 'triggers', plan.newTriggers);
   return { plan, change: await applyEntryChange(database, { added: plan.added }) };
 }

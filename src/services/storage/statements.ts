@@ -100,15 +100,3 @@ export async function deleteRows<Table extends TableName>(
     );
   }
 }
-
-/** Returns a generator of unique ids. Their random prefix comes from SQLite: Hermes has no `crypto`. */
-export async function createIdGenerator(database: SqlDatabase): Promise<() => string> {
-  const [row] = await database.selectRows<{ prefix: string }>(
-    'SELECT lower(hex(randomblob(8))) AS prefix',
-  );
-  if (!row) {
-    throw new Error('SELECT randomblob(8) returned no row');
-  }
-  let sequenceNumber = 0;
-  return () => `${row.prefix}${(sequenceNumber++).toString(36)}`;
-}
