@@ -69,8 +69,9 @@ export function getDayKey(timestamp: number, timeZone: string): DayKey {
 
 /** The wall-clock time of `timestamp`, as whole minutes since 00:00. */
 export function getMinuteOfDay(timestamp: number, timeZone: string): number {
-  const wallClock = new Date(timestamp + getUtcOffsetMs(timestamp, timeZone));
-  return wallClock.getUTCHours() * minutesInHour + wallClock.getUTCMinutes();
+  const wallClock = timestamp + getUtcOffsetMs(timestamp, timeZone);
+  const dayStart = Math.floor(wallClock / millisecondsInDay) * millisecondsInDay;
+  return Math.floor((wallClock - dayStart) / millisecondsInMinute);
 }
 
 /**

@@ -2,6 +2,7 @@
 import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { getMinuteOfDay } from './calendar';
 import type { DayKey } from './model';
+import { Tally } from './Tally';
 import { getWeekday, isWeekend } from './weekdays';
 
 export const HEATMAP_DAY_COUNT = 90;
@@ -39,11 +40,10 @@ interface DaySlots {
 
 /** Cigarettes per day in each slot. Totals would favour the weekdays that were logged more often. */
 function computeSlotAverages(days: DaySlots[]): number[] {
-  const slotIndexes = days.flatMap((day) => day.slotIndexes);
+  const slotCounts = new Tally(days.flatMap((day) => day.slotIndexes));
   return Array.from(
     { length: SLOT_COUNT },
-    (_, slotIndex) =>
-      slotIndexes.filter((index) => index === slotIndex).length / Math.max(1, days.length),
+    (_, slotIndex) => slotCounts.getCount(slotIndex) / Math.max(1, days.length),
   );
 }
 

@@ -19,7 +19,8 @@ interface WeekOffsets {
   offsetAfter: number;
 }
 
-const weekOffsetsCache = new Map<string, WeekOffsets>();
+/** By zone, then by week index. */
+const weekOffsetsCache = new Map<string, Map<number, WeekOffsets>>();
 
 /** Only the offset token of date-fns-tz is independent of the process zone. */
 function queryOffset(timestamp: number, timeZone: string): number {
@@ -45,9 +46,12 @@ function computeWeekOffsets(weekIndex: number, timeZone: string): WeekOffsets {
 
 function getWeekOffsets(timestamp: number, timeZone: string): WeekOffsets {
   const weekIndex = Math.floor(timestamp / millisecondsInWeek);
-  const cacheKey = `${timeZone} ${weekIndex}`;
-  const weekOffsets = weekOffsetsCache.get(cacheKey) ?? computeWeekOffsets(weekIndex, timeZone);
-  weekOffsetsCache.set(cacheKey, weekOffsets);
+  const zoneCache = weekOffsetsCache.get(timeZone) ?? new Map<number, WeekOffsets>();
+  let weekOffsets = zoneCache.get(weekIndex);
+  if (!weekOffsets) {
+    weekOffsets = computeWeekOffsets(weekIndex, timeZone);
+    weekOffsetsCache.set(timeZone, zoneCache.set(weekIndex, weekOffsets));
+  }
   return weekOffsets;
 }
 
