@@ -1,9 +1,12 @@
-import { useMemo } from 'react';
-import { createFormatters, type Formatters } from '../i18n/createFormatters';
-import { selectFormatterOptions } from '../store/selectors';
-import { useAppState } from './useAppStore';
+import { createContext, use } from 'react';
+import type { Formatters } from '../i18n/createFormatters';
+
+export const FormattersContext = createContext<Formatters | null>(null);
 
 export function useFormatters(): Formatters {
-  const options = useAppState(selectFormatterOptions);
-  return useMemo(() => createFormatters(options), [options]);
+  const formatters = use(FormattersContext);
+  if (!formatters) {
+    throw new Error('useFormatters was called outside FormattersContext');
+  }
+  return formatters;
 }

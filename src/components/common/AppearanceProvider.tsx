@@ -5,15 +5,19 @@ import { StyleSheet, useColorScheme, View } from 'react-native';
 import { COLOR_TOKENS } from '../../constants/colors';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { ThemeNameContext } from '../../hooks/useColorTokens';
+import { FormattersContext } from '../../hooks/useFormatters';
 import { ReduceMotionContext, useSystemReduceMotion } from '../../hooks/useReduceMotion';
+import { createFormatters } from '../../i18n/createFormatters';
 import { createI18n } from '../../i18n/createI18n';
-import { selectLanguage, selectTheme } from '../../store/selectors';
+import { selectFormatterOptions, selectLanguage, selectTheme } from '../../store/selectors';
 
-/** Provides the language, the theme and the reduce-motion setting. */
+/** Provides the language, the formatters, the theme and the reduce-motion setting. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { device } = useAppStore().services;
   const language = useAppState(selectLanguage);
   const i18n = useMemo(() => createI18n(language), [language]);
+  const formatterOptions = useAppState(selectFormatterOptions);
+  const formatters = useMemo(() => createFormatters(formatterOptions), [formatterOptions]);
   const reduceMotion = useSystemReduceMotion();
 
   const theme = useAppState(selectTheme);
@@ -24,12 +28,14 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
 
   return (
     <I18nextProvider i18n={i18n}>
-      <ThemeNameContext value={themeName}>
-        <ReduceMotionContext value={reduceMotion}>
-          <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
-          <View style={[styles.root, { backgroundColor }]}>{children}</View>
-        </ReduceMotionContext>
-      </ThemeNameContext>
+      <FormattersContext value={formatters}>
+        <ThemeNameContext value={themeName}>
+          <ReduceMotionContext value={reduceMotion}>
+            <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+            <View style={[styles.root, { backgroundColor }]}>{children}</View>
+          </ReduceMotionContext>
+        </ThemeNameContext>
+      </FormattersContext>
     </I18nextProvider>
   );
 }
