@@ -1,14 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CommittedChange } from '../store/commit';
-import type { AppStore } from '../store/createAppStore';
 import { showErrorToast, showToast } from '../store/toastActions';
 import { useAppStore } from './useAppStore';
-
-/** Resolves once the queries that the last commit started have ended and been drawn. */
-async function waitForScreenUpdate(store: AppStore): Promise<void> {
-  await store.services.repository.runQuery(() => Promise.resolve());
-  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-}
+import { waitForScreenUpdate } from './waitForScreenUpdate';
 
 /**
  * Returns what follows a logged cigarette: a haptic, the new count, then the toast and the Trigger
@@ -29,7 +23,7 @@ export function useCigaretteConfirmation(
       return;
     }
     store.services.device.playHaptic('light');
-    await waitForScreenUpdate(store);
+    await waitForScreenUpdate(store.services.repository);
     showToast(store, 'today.cigaretteRecorded', { undo });
     if (navigation.isFocused()) {
       closeModal?.();

@@ -1,28 +1,25 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useAppStore } from './useAppStore';
 
 interface ClockOptions {
   intervalMs: number;
   /** The ticks fall on this instant plus a multiple of `intervalMs`. */
   originAt?: number;
-  isPaused?: boolean;
 }
 
 /**
- * Recomputes a value of the current time on each tick and on return to the foreground, and renders
- * only when it changes. `computeValue` must be memoized.
+ * Recomputes a value of the current time on each tick and on return to the foreground while the
+ * screen is focused, and renders only when it changes. `computeValue` must be memoized.
  */
 export function useClockValue<Value extends string | number>(
   computeValue: (now: number) => Value,
-  { intervalMs, originAt = 0, isPaused = false }: ClockOptions,
+  { intervalMs, originAt = 0 }: ClockOptions,
 ): Value {
   const { device } = useAppStore().services;
   const [value, setValue] = useState(() => computeValue(Date.now()));
 
-  useEffect(() => {
-    if (isPaused) {
-      return;
-    }
+  const startClock = useCallback(() => {
     let timeoutId: ReturnType<typeof setTimeout>;
     function updateValue(): void {
       const now = Date.now();
@@ -37,7 +34,8 @@ export function useClockValue<Value extends string | number>(
       clearTimeout(timeoutId);
       removeListener();
     };
-  }, [device, computeValue, intervalMs, originAt, isPaused]);
+  }, [device, computeValue, intervalMs, originAt]);
+  useFocusEffect(startClock);
 
   return value;
 }

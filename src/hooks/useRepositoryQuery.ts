@@ -1,7 +1,9 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import type { SqlDatabase } from '../services/storage/SqlDatabase';
 import { useAppStore } from './useAppStore';
+import { waitForScreenUpdate } from './waitForScreenUpdate';
 
 export interface QueryState<Data> {
   /** Undefined until the first result. While `query` runs again, it is the previous result. */
@@ -10,63 +12,85 @@ export interface QueryState<Data> {
   retry: () => void;
 }
 
-/** True for the top screen of the stack, and for the selected tab even under a sheet. */
-function useIsRouteSelected(): boolean {
-  const { key } = useRoute();
-  return useNavigationState((state) => state.routes[state.index]?.key === key);
+export interface QueryOptions {
+  /** For data that no tap waits for: it loads after the rest is drawn, and only with the focus. */
+  isDeferred?: boolean;
 }
 
 /**
- * Runs `query`, and again after each write while the screen is selected. `query` must be memoized.
+ * Runs `query`, and again after each write: at once on the top screen of the stack and on the
+ * selected tab, even under a sheet, and else when the screen comes back. `query` must be memoized.
  * It should return everything that the screen shows, because `data` lags when its parameters change.
  */
 export function useRepositoryQuery<Data>(
   query: (database: SqlDatabase) => Promise<Data>,
+  { isDeferred = false }: QueryOptions = {},
 ): QueryState<Data> {
   const store = useAppStore();
-  const isSelected = useIsRouteSelected();
-  const [result, setResult] = useState<{ data?: Data; hasFailed: boolean }>({ hasFailed: false });
+  const navigation = useNavigation();
+  const routeKey = useRoute().key;
+  // React renders a store's update at once, and could batch a state's with a slower, later one.
+  const [resultStore] = useState(() =>
+    createStore<Omit<QueryState<Data>, 'retry'>>(() => ({ data: undefined, hasFailed: false })),
+  );
   const [attemptCount, setAttemptCount] = useState(0);
 
+  // Listeners, not hooks, so that neither a commit nor a change of focus renders the screen.
   useEffect(() => {
-    if (!isSelected) {
-      return;
-    }
     const { repository, device } = store.services;
-    let latestRunId = 0;
-    async function runQuery(): Promise<void> {
-      const runId = ++latestRunId;
-      const isStale = () => runId !== latestRunId || store.getState().profile === null;
+    let requestedVersion: number | null = null;
+
+    function isScreenActive(): boolean {
+      const state = navigation.getState();
+      return isDeferred ? navigation.isFocused() : state?.routes[state.index]?.key === routeKey;
+    }
+
+    async function runQuery(dataVersion: number): Promise<void> {
+      const isStale = () => dataVersion !== requestedVersion || store.getState().profile === null;
       try {
+        if (isDeferred) {
+          await waitForScreenUpdate(repository);
+        }
         const data = await repository.runQuery(async (database) =>
           isStale() ? undefined : query(database),
         );
         if (!isStale()) {
-          setResult({ data, hasFailed: false });
+          resultStore.setState({ data, hasFailed: false });
         }
       } catch (error) {
         if (!isStale()) {
+          // The next visit tries again.
+          requestedVersion = null;
           device.logError(error);
-          setResult({ hasFailed: true });
+          resultStore.setState({ data: undefined, hasFailed: true });
         }
       }
     }
-    void runQuery();
-    // Subscribing here starts the query at the commit, without a render in between.
+
+    function refreshData(): void {
+      const { dataVersion } = store.getState();
+      if (dataVersion !== requestedVersion && isScreenActive()) {
+        requestedVersion = dataVersion;
+        void runQuery(dataVersion);
+      }
+    }
+
+    refreshData();
+    const removeFocusListener = navigation.addListener('focus', refreshData);
     const unsubscribe = store.subscribe((state, previousState) => {
       if (state.dataVersion !== previousState.dataVersion) {
-        void runQuery();
+        refreshData();
       }
     });
     return () => {
-      latestRunId++;
+      requestedVersion = null;
+      removeFocusListener();
       unsubscribe();
     };
-  }, [store, query, isSelected, attemptCount]);
+  }, [store, resultStore, navigation, routeKey, query, isDeferred, attemptCount]);
 
   return {
-    data: result.data,
-    hasFailed: result.hasFailed,
+    ...useStore(resultStore),
     retry: () => setAttemptCount((count) => count + 1),
   };
 }

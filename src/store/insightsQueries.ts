@@ -19,7 +19,7 @@ import type { SqlDatabase } from '../services/storage/SqlDatabase';
 import { selectDayTimestamps, selectTaggedCigarettes } from '../services/storage/timeOfDayQueries';
 import type { AppState } from './createAppStore';
 
-interface InsightsOverview {
+export interface InsightsOverview {
   weekComparison: WeekComparison;
   heatmap: Heatmap | null;
   triggerCounts: TriggerCounts;

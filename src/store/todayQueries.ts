@@ -1,4 +1,4 @@
-/** Loads the view model of Today. It runs after each +1, so its cost must not follow the history. */
+/** Loads the view models of Today. They run after each +1, so their cost must not follow the history. */
 import { addDays, getSingleDayRange, getTrailingRange } from '../domain/calendar';
 import { summarizeDay, summarizeDays, type DaySummary } from '../domain/daySummary';
 import { getLastSmokedAt } from '../domain/lastCigarette';
@@ -14,7 +14,6 @@ export interface TodayOverview {
   summary: DaySummary;
   quota: number;
   tomorrowQuota: number;
-  entries: EntrySet;
   lastSmokedAt: number | null;
   notice: TodayNotice | null;
 }
@@ -25,8 +24,7 @@ export async function loadTodayOverview(
 ): Promise<TodayOverview> {
   const { todayKey } = state;
   const pastRange = getTrailingRange(addDays(todayKey, -1), RECENT_DAY_COUNT);
-  const [entries, dayCounts, lastCigarette] = await Promise.all([
-    selectEntries(database, getSingleDayRange(todayKey)),
+  const [dayCounts, lastCigarette] = await Promise.all([
     selectDayCounts(database, { ...pastRange, endDay: todayKey }),
     selectLastCigarette(database, todayKey),
   ]);
@@ -35,8 +33,11 @@ export async function loadTodayOverview(
     summary: summarizeDay(todayKey, todayCounts, state),
     quota: getActiveQuota(state, todayKey),
     tomorrowQuota: getActiveQuota(state, addDays(todayKey, 1)),
-    entries,
     lastSmokedAt: getLastSmokedAt(lastCigarette, todayKey),
     notice: selectTodayNotice(summarizeDays(pastRange, dayCounts, state), state),
   };
+}
+
+export function loadTodayEntries(database: SqlDatabase, { todayKey }: AppState): Promise<EntrySet> {
+  return selectEntries(database, getSingleDayRange(todayKey));
 }

@@ -33,32 +33,38 @@ export interface TrackingOverview {
   triggerCounts: TriggerCounts;
 }
 
-/** Everything on the Tracking tab except the all-time savings. Its cost follows the range only. */
-export async function loadTrackingOverview(
-  database: SqlDatabase,
-  context: SummaryContext,
-  rangeDayCount: RangeDayCount,
-): Promise<TrackingOverview> {
-  const range = getTrailingRange(context.todayKey, rangeDayCount);
-  const [firstEntryDay, dayCounts, triggerCounts] = await Promise.all([
-    selectFirstEntryDay(database),
-    selectDayCounts(database, range),
-    selectTriggerCounts(database, range),
-  ]);
-  const clippedRange = clipRange(range, getHistoryStartDay(firstEntryDay, context));
-  const days = summarizeDays(clippedRange, dayCounts, context);
-  const totals = computeRangeTotals(days);
-  return { rangeDayCount, hasEntries: firstEntryDay !== null, days, totals, triggerCounts };
+export interface DayDetail {
+  day: DaySummary;
+  entries: DayEntry[];
 }
 
-/** Every range at once, so that a range switch waits for no query. */
-export function loadTrackingOverviews(
+/**
+ * Everything on the Tracking tab except the all-time savings, with one overview per range, so that
+ * a range switch waits for no query. Its cost follows the longest range only.
+ */
+export async function loadTrackingOverviews(
   database: SqlDatabase,
   context: SummaryContext,
+  rangeDayCounts: readonly RangeDayCount[] = RANGE_DAY_COUNTS,
 ): Promise<TrackingOverview[]> {
-  return Promise.all(
-    RANGE_DAY_COUNTS.map((dayCount) => loadTrackingOverview(database, context, dayCount)),
-  );
+  const getRange = (dayCount: number) => getTrailingRange(context.todayKey, dayCount);
+  const longestRange = getRange(Math.max(...rangeDayCounts));
+  const [firstEntryDay, dayCounts, ranges] = await Promise.all([
+    selectFirstEntryDay(database),
+    selectDayCounts(database, longestRange),
+    Promise.all(
+      rangeDayCounts.map(async (rangeDayCount) => ({
+        rangeDayCount,
+        triggerCounts: await selectTriggerCounts(database, getRange(rangeDayCount)),
+      })),
+    ),
+  ]);
+  const clippedRange = clipRange(longestRange, getHistoryStartDay(firstEntryDay, context));
+  const allDays = summarizeDays(clippedRange, dayCounts, context);
+  return ranges.map((range) => {
+    const days = allDays.slice(-range.rangeDayCount);
+    return { ...range, hasEntries: firstEntryDay !== null, days, totals: computeRangeTotals(days) };
+  });
 }
 
 /** Reads the whole history, so keep it off the path of a tap. */
@@ -81,4 +87,16 @@ export async function loadDaySummary(
 
 export async function loadDayEntries(database: SqlDatabase, dayKey: DayKey): Promise<DayEntry[]> {
   return listDayEntries(dayKey, await selectEntries(database, getSingleDayRange(dayKey)));
+}
+
+export async function loadDayDetail(
+  database: SqlDatabase,
+  context: SummaryContext,
+  dayKey: DayKey,
+): Promise<DayDetail> {
+  const [day, entries] = await Promise.all([
+    loadDaySummary(database, context, dayKey),
+    loadDayEntries(database, dayKey),
+  ]);
+  return { day, entries };
 }

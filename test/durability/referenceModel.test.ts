@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { loadTrackingOverview } from '../../src/store/trackingQueries';
+import { loadTrackingOverviews } from '../../src/store/trackingQueries';
 import { createTestStore } from '../support/createTestStore';
 import { OPERATIONS, type Simulation } from './operations';
 import { ReferenceModel } from './ReferenceModel';
@@ -19,9 +19,10 @@ async function createSimulation(): Promise<Simulation> {
 }
 
 async function expectAgreement({ services, store, model }: Simulation): Promise<void> {
-  const { days } = await services.repository.runQuery((database) =>
-    loadTrackingOverview(database, store.getState(), 90),
+  const [overview] = await services.repository.runQuery((database) =>
+    loadTrackingOverviews(database, store.getState(), [90]),
   );
+  const { days } = overview!;
   const { cigarettes } = await services.readEntries();
   const expectedRows = model.cigarettes.map((item) => `${item.id} ${model.getCigaretteDay(item)}`);
 

@@ -13,7 +13,7 @@ interface RenderOptions extends TestOptions {
   DateTimePicker?: ComponentType<DateTimePickerProps>;
 }
 
-/** The Trigger sheet opens this long after the count has been drawn. */
+/** The Trigger sheet and deferred queries follow a screen's update by this long. */
 const TWO_FRAMES_MS = 32;
 
 type Name = string | RegExp;
@@ -62,6 +62,7 @@ export async function resumeAppAt(services: TestServices, now: string): Promise<
   jest.setSystemTime(new Date(now));
   act(services.device.emitForeground);
   await advanceTime(0);
+  await advanceTime(TWO_FRAMES_MS);
 }
 
 /** Waits for an active `PressLock` to expire, then presses. */
@@ -90,6 +91,7 @@ export function getTab(name: Name) {
 export async function openTab(name: Name): Promise<void> {
   await user.press(getTab(name));
   await advanceTime(0);
+  await advanceTime(TWO_FRAMES_MS);
 }
 
 /** Replaces the text of the field labelled `label`. */

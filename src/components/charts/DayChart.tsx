@@ -89,21 +89,25 @@ export function DayChart(props: DayChartProps) {
             selectedIndex={selectedIndex}
             onSelect={selectDay}
           >
-            <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-              <Path d={buildGridPath(scale, ticks)} stroke={colors.border} />
-            </Svg>
-            {/* The key replays the growth when the range changes. */}
-            <GrowingLayer key={days.length} baselineY={scale.baselineY}>
-              <Svg aria-hidden width={width} height={height}>
-                {renderSeries(scale)}
-                <Path
-                  d={buildGapsPath(scale, isGap)}
-                  fill="none"
-                  stroke={colors.outline}
-                  strokeWidth={1.2}
-                />
-              </Svg>
-            </GrowingLayer>
+            {width > 0 && (
+              <>
+                <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
+                  <Path d={buildGridPath(scale, ticks)} stroke={colors.border} />
+                </Svg>
+                {/* The key replays the growth when the range changes. */}
+                <GrowingLayer key={days.length} baselineY={scale.baselineY}>
+                  <Svg aria-hidden width={width} height={height}>
+                    {renderSeries(scale)}
+                    <Path
+                      d={buildGapsPath(scale, isGap)}
+                      fill="none"
+                      stroke={colors.outline}
+                      strokeWidth={1.2}
+                    />
+                  </Svg>
+                </GrowingLayer>
+              </>
+            )}
           </ChartTouchArea>
           <DayAxis dayKeys={days.map(({ dayKey }) => dayKey)} />
         </View>

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { minutesInDay } from 'date-fns/constants';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import { getMinuteOfDay } from '../../domain/calendar';
+import type { DaySummary } from '../../domain/daySummary';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppState } from '../../hooks/useAppStore';
-import type { TodayOverview } from '../../store/todayQueries';
+import { useStateQuery } from '../../hooks/useStateQuery';
+import { loadTodayEntries } from '../../store/todayQueries';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { HourAxis } from '../common/HourAxis';
@@ -15,20 +18,31 @@ import { SurfaceCard } from '../common/SurfaceCard';
 
 const MARKER_SIZE = 13;
 
-/** Today's entries on a 24-hour line: a dot per cigarette and a diamond per resisted craving. */
-export function DayTimeline({ overview: { summary, entries } }: { overview: TodayOverview }) {
-  const { t } = useTranslation();
+/** A dot per cigarette and a diamond per resisted craving. They load after the count. */
+const EntryMarkers = memo(function EntryMarkers() {
   const styles = useStyles();
-  const navigation = useNavigation();
   const timeZone = useAppState((state) => state.timeZone);
+  const { cigarettes = [], cravings = [] } =
+    useStateQuery(loadTodayEntries, { isDeferred: true }).data ?? {};
   const markers = [
-    ...entries.cigarettes
+    ...cigarettes
       .filter(({ source }) => source !== 'backfilled')
       .map(({ id, smokedAt }) => ({ id, timestamp: smokedAt, style: styles.cigarette })),
-    ...entries.cravings
+    ...cravings
       .filter(({ outcome }) => outcome === 'resisted')
       .map(({ id, startedAt }) => ({ id, timestamp: startedAt, style: styles.craving })),
   ];
+  return markers.map(({ id, timestamp, style }) => {
+    const percentage = (100 * getMinuteOfDay(timestamp, timeZone)) / minutesInDay;
+    return <View key={id} style={[styles.marker, style, { left: `${percentage}%` }]} />;
+  });
+});
+
+/** Today's entries on a 24-hour line. */
+export const DayTimeline = memo(function DayTimeline({ summary }: { summary: DaySummary }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
   const counts = { smoked: summary.smokedCount, resisted: summary.resistedCount };
 
   return (
@@ -49,16 +63,13 @@ export function DayTimeline({ overview: { summary, entries } }: { overview: Toda
           <AppIcon name="chevron-forward" size={18} color="textSecondary" />
         </View>
         <View style={styles.track}>
-          {markers.map(({ id, timestamp, style }) => {
-            const percentage = (100 * getMinuteOfDay(timestamp, timeZone)) / minutesInDay;
-            return <View key={id} style={[styles.marker, style, { left: `${percentage}%` }]} />;
-          })}
+          <EntryMarkers />
         </View>
         <HourAxis />
       </SurfaceCard>
     </PressableControl>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingTop: 14, paddingBottom: 10 },

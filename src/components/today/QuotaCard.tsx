@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
@@ -12,7 +13,7 @@ import { SurfaceCard } from '../common/SurfaceCard';
 import { QuotaRing } from './QuotaRing';
 import { TimeSincePill } from './TimeSincePill';
 
-export function QuotaCard({ overview }: { overview: TodayOverview }) {
+export const QuotaCard = memo(function QuotaCard({ overview }: { overview: TodayOverview }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { quota, tomorrowQuota, lastSmokedAt } = overview;
@@ -39,7 +40,7 @@ export function QuotaCard({ overview }: { overview: TodayOverview }) {
       />
     </SurfaceCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingTop: SPACING_SCALE.xxl, gap: 14 },

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { useDeferredQuery } from '../../hooks/useDeferredQuery';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useStateQuery } from '../../hooks/useStateQuery';
 import { loadAllTimeSavingsCents } from '../../store/trackingQueries';
 import { AppText } from '../common/AppText';
 
@@ -12,7 +12,7 @@ export const AllTimeSavingsRow = memo(function AllTimeSavingsRow() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney } = useFormatters();
-  const savedCents = useDeferredQuery(loadAllTimeSavingsCents).data;
+  const savedCents = useStateQuery(loadAllTimeSavingsCents, { isDeferred: true }).data;
   const label = t('tracking.savings.allTime');
   const value = savedCents === undefined ? '…' : formatMoney(savedCents);
   return (

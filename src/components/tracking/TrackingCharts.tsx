@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import { RANGE_DAY_COUNTS, type RangeDayCount } from '../../domain/rangeTotals';
 import type { TrackingOverview } from '../../store/trackingQueries';
+import { DeferredContent } from '../common/DeferredContent';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { CigarettesCard } from './CigarettesCard';
 import { CravingsCard } from './CravingsCard';
@@ -33,7 +34,9 @@ export const TrackingCharts = memo(function TrackingCharts(props: TrackingCharts
       />
       <CigarettesCard overview={overview} />
       <SavingsCard overview={overview} />
-      <CravingsCard overview={overview} />
+      <DeferredContent>
+        <CravingsCard overview={overview} />
+      </DeferredContent>
     </View>
   );
 });

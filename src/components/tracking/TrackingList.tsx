@@ -67,10 +67,13 @@ function buildListItems(
 
 /** The rows are below the charts and off screen, so they follow `overview` in a deferred render. */
 function useListItems(overview: TrackingOverview): ListItem[] {
-  const deferredOverview = useDeferredValue(overview);
+  const deferredOverview = useDeferredValue<TrackingOverview | null>(overview, null);
   const triggers = useLabeledTriggers();
   const { compareLabels } = useFormatters();
   return useMemo(() => {
+    if (!deferredOverview) {
+      return [];
+    }
     const ranking = rankTriggers(deferredOverview.triggerCounts, triggers, compareLabels);
     return buildListItems(deferredOverview, ranking);
   }, [deferredOverview, triggers, compareLabels]);

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/common/DeferredContent';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { TabHeader } from '../../components/common/TabHeader';
@@ -10,46 +11,50 @@ import { QuotaCalendar } from '../../components/insights/QuotaCalendar';
 import { TopTriggerCard } from '../../components/insights/TopTriggerCard';
 import { WeekComparisonCard } from '../../components/insights/WeekComparisonCard';
 import type { DayKey } from '../../domain/model';
-import { useDeferredQuery } from '../../hooks/useDeferredQuery';
 import { useStateQuery } from '../../hooks/useStateQuery';
 import {
   loadCalendarPage,
   loadInsightsOverview,
   loadMilestones,
+  type InsightsOverview,
 } from '../../store/insightsQueries';
 
-function InsightsContent() {
+function CalendarSection() {
   // Undefined follows the current month.
   const [monthStart, setMonthStart] = useState<DayKey>();
-  const overview = useStateQuery(loadInsightsOverview);
-  const calendar = useStateQuery(
+  const query = useStateQuery(
     useCallback((database, state) => loadCalendarPage(database, state, monthStart), [monthStart]),
   );
-  // Declared last, so that the all-time query is queued after the two others.
-  const milestones = useDeferredQuery(loadMilestones);
+  return query.data ? (
+    <QuotaCalendar page={query.data} onMonthChange={setMonthStart} />
+  ) : (
+    <QueryFallback query={query} />
+  );
+}
 
-  if (!overview.data) {
-    const retryQueries = () => [overview, calendar, milestones].forEach(({ retry }) => retry());
-    return <QueryFallback query={{ ...overview, retry: retryQueries }} />;
-  }
+function InsightsCards({ overview }: { overview: InsightsOverview }) {
+  const milestones = useStateQuery(loadMilestones, { isDeferred: true });
   return (
     <>
-      <WeekComparisonCard comparison={overview.data.weekComparison} />
+      <WeekComparisonCard comparison={overview.weekComparison} />
       {milestones.data && <NewMilestonesCard milestones={milestones.data} />}
-      <HeatmapCard heatmap={overview.data.heatmap} />
-      <TopTriggerCard triggerCounts={overview.data.triggerCounts} />
-      {calendar.data ? (
-        <QuotaCalendar page={calendar.data} onMonthChange={setMonthStart} />
-      ) : (
-        <QueryFallback query={calendar} />
-      )}
-      {milestones.data ? (
-        <FeaturedMilestones milestones={milestones.data} />
-      ) : (
-        <QueryFallback query={milestones} />
-      )}
+      <HeatmapCard heatmap={overview.heatmap} />
+      <DeferredContent>
+        <TopTriggerCard triggerCounts={overview.triggerCounts} />
+        <CalendarSection />
+        {milestones.data ? (
+          <FeaturedMilestones milestones={milestones.data} />
+        ) : (
+          <QueryFallback query={milestones} />
+        )}
+      </DeferredContent>
     </>
   );
+}
+
+function InsightsContent() {
+  const query = useStateQuery(loadInsightsOverview);
+  return query.data ? <InsightsCards overview={query.data} /> : <QueryFallback query={query} />;
 }
 
 export function InsightsScreen() {

@@ -9,7 +9,7 @@ import { SectionTitle } from '../../components/common/SectionTitle';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { MilestoneItem } from '../../components/insights/MilestoneItem';
 import { MILESTONE_METRICS, type Milestone } from '../../domain/milestones';
-import { useDeferredQuery } from '../../hooks/useDeferredQuery';
+import { useStateQuery } from '../../hooks/useStateQuery';
 import { loadMilestones } from '../../store/insightsQueries';
 
 function MilestoneSections({ milestones }: { milestones: Milestone[] }) {
@@ -45,7 +45,7 @@ function MilestoneSections({ milestones }: { milestones: Milestone[] }) {
 
 export function MilestonesScreen() {
   const { t } = useTranslation();
-  const query = useDeferredQuery(loadMilestones);
+  const query = useStateQuery(loadMilestones);
   return (
     <ScreenFrame header={<ScreenHeader title={t('insights.milestones.title')} />}>
       {query.data ? <MilestoneSections milestones={query.data} /> : <QueryFallback query={query} />}

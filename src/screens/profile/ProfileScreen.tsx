@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/common/DeferredContent';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { TabHeader } from '../../components/common/TabHeader';
 import { DataSection } from '../../components/profile/DataSection';
@@ -12,9 +13,11 @@ export function ProfileScreen() {
     <ScreenFrame>
       <TabHeader title={t('common.tabs.profile')} />
       <PlanSummaryCard />
-      <SmokingSection />
-      <PreferencesSection />
-      <DataSection />
+      <DeferredContent>
+        <SmokingSection />
+        <PreferencesSection />
+        <DataSection />
+      </DeferredContent>
     </ScreenFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { DayTimeline } from '../../components/today/DayTimeline';
@@ -10,22 +10,17 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useStateQuery } from '../../hooks/useStateQuery';
 import { loadTodayOverview, type TodayOverview } from '../../store/todayQueries';
 
-const MemoizedDayTimeline = memo(DayTimeline);
-
-/** The count is what a tap waits for, so the timeline follows in a later render. */
-function DeferredDayTimeline({ overview }: { overview: TodayOverview }) {
-  return <MemoizedDayTimeline overview={useDeferredValue(overview)} />;
-}
-
-const TodayCards = memo(function TodayCards({ overview }: { overview: TodayOverview }) {
+function TodayCards({ overview }: { overview: TodayOverview }) {
+  // The count is what a tap waits for, so the timeline follows in a later render.
+  const deferredSummary = useDeferredValue(overview.summary);
   return (
     <>
       <QuotaCard overview={overview} />
       {overview.notice && <TodayNoticeCard notice={overview.notice} quota={overview.quota} />}
-      <DeferredDayTimeline overview={overview} />
+      <DayTimeline summary={deferredSummary} />
     </>
   );
-});
+}
 
 /** A separate component, so that a new count renders neither the header nor the actions. */
 function TodayContent() {

@@ -13,6 +13,22 @@ import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectCigarette } from '../../services/storage/entryQueries';
 import { updateCigarette } from '../../store/loggingActions';
 
+/** Closes the sheet after the toast's Undo. It is a component so that its query renders nothing else. */
+function CloseOnUndo({ cigaretteId }: { cigaretteId: string }) {
+  const { data: isUndone } = useRepositoryQuery(
+    useCallback(async (database) => !(await selectCigarette(database, cigaretteId)), [cigaretteId]),
+  );
+  // `closeSheet` does nothing under another route, so the effect runs again on focus.
+  const isFocused = useIsFocused();
+  const closeSheet = useEffectEvent(useCloseScreen());
+  useEffect(() => {
+    if (isUndone) {
+      closeSheet();
+    }
+  }, [isUndone, isFocused]);
+  return null;
+}
+
 /** Tags a cigarette that is already stored, so closing the sheet in any way keeps it. */
 export function TriggerSheetScreen({ route }: RootScreenProps<'TriggerSheet'>) {
   const { t } = useTranslation();
@@ -21,18 +37,6 @@ export function TriggerSheetScreen({ route }: RootScreenProps<'TriggerSheet'>) {
   const selection = useTriggerSelection();
   const { cigaretteId } = route.params;
   useDiscardConfirmation(() => selection.hasDraftText);
-
-  const { data: isUndone } = useRepositoryQuery(
-    useCallback(async (database) => !(await selectCigarette(database, cigaretteId)), [cigaretteId]),
-  );
-  // `closeScreen` does nothing under another route, so the effect runs again on focus.
-  const isFocused = useIsFocused();
-  const closeSheet = useEffectEvent(closeScreen);
-  useEffect(() => {
-    if (isUndone) {
-      closeSheet();
-    }
-  }, [isUndone, isFocused]);
 
   async function saveTriggers(): Promise<void> {
     const triggerIds = await selection.resolveIds();
@@ -55,6 +59,7 @@ export function TriggerSheetScreen({ route }: RootScreenProps<'TriggerSheet'>) {
       }
     >
       <TriggerPicker selection={selection} />
+      <CloseOnUndo cigaretteId={cigaretteId} />
     </BottomSheet>
   );
 }

@@ -8,15 +8,13 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { DayEntryList } from '../../components/entries/DayEntryList';
 import { DayMetricsCard } from '../../components/entries/DayMetricsCard';
 import { canBackfillDay } from '../../domain/backfill';
-import type { DayEntry } from '../../domain/dayEntries';
-import type { DaySummary } from '../../domain/daySummary';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStateQuery } from '../../hooks/useStateQuery';
 import type { RootScreenProps } from '../../navigation/routeTypes';
-import { loadDayEntries, loadDaySummary } from '../../store/trackingQueries';
+import { loadDayDetail, type DayDetail } from '../../store/trackingQueries';
 
-function DayContent({ day, entries }: { day: DaySummary; entries: DayEntry[] }) {
+function DayContent({ day, entries }: DayDetail) {
   const { t } = useTranslation();
   if (entries.length > 0) {
     return <DayEntryList day={day} entries={entries} />;
@@ -46,13 +44,7 @@ export function DayEntriesScreen({ navigation, route }: RootScreenProps<'DayEntr
   const { dayKey } = route.params;
   const canBackfill = useAppState((state) => canBackfillDay(dayKey, state));
   const query = useStateQuery(
-    useCallback(
-      async (database, state) => ({
-        day: await loadDaySummary(database, state, dayKey),
-        entries: await loadDayEntries(database, dayKey),
-      }),
-      [dayKey],
-    ),
+    useCallback((database, state) => loadDayDetail(database, state, dayKey), [dayKey]),
   );
   const hasEntries = Boolean(query.data?.entries.length);
 
