@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { getTab, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { openProfile } from '../support/openProfile';
+import { getTab, openTab, pressControl, restartApp } from '../support/renderApp';
 
 async function switchFromFrenchToEnglish() {
-  const services = await renderApp({ languageTag: 'fr-FR', profile: { language: 'fr' } });
-  await openTab('Profil');
+  const services = await openProfile({ languageTag: 'fr-FR', profile: { language: 'fr' } });
   await pressControl('radio', 'English');
   return services;
 }

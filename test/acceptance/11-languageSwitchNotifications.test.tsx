@@ -5,16 +5,15 @@ import {
   listPendingTitles,
   withEnabledFamilies,
 } from '../support/notifications';
-import { openTab, pressControl, renderApp } from '../support/renderApp';
+import { openProfile } from '../support/openProfile';
+import { pressControl } from '../support/renderApp';
 
-async function openProfileInFrench() {
-  const services = await renderApp({
+function openProfileInFrench() {
+  return openProfile({
     ...withEnabledFamilies(NOTIFICATION_FAMILIES),
     profile: { language: 'fr' },
     cravings: [buildCraving('2026-03-10T10:00+01:00')],
   });
-  await openTab('Profil');
-  return services;
 }
 
 test('selecting English reschedules the pending notifications in English, at the same times', async () => {

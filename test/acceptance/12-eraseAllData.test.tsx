@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import type { TestOptions } from '../support/createTestServices';
-import { buildCigarettes, buildCraving } from '../support/entries';
-import { enterText, openTab, pressButton, renderApp, restartApp } from '../support/renderApp';
+import { buildCigarettes, buildCraving, NO_ENTRIES } from '../support/entries';
+import { WRITE_ERROR_TEXT } from '../support/messages';
+import { openProfile } from '../support/openProfile';
+import { enterText, pressButton, restartApp } from '../support/renderApp';
 import { submitOnboarding } from '../support/submitOnboarding';
 
 const LOGGED_ENTRIES: TestOptions = {
@@ -11,11 +13,8 @@ const LOGGED_ENTRIES: TestOptions = {
   smokeFreeDays: ['2026-03-08'],
 };
 
-async function openEraseSheet() {
-  const services = await renderApp(LOGGED_ENTRIES);
-  await openTab('Profile');
-  await pressButton('Erase all data');
-  return services;
+function openEraseSheet() {
+  return openProfile(LOGGED_ENTRIES, 'Erase all data');
 }
 
 async function confirmErase(typedText: string) {
@@ -29,7 +28,7 @@ test('erasing returns to onboarding and leaves no entry', async () => {
   await confirmErase(' erase ');
 
   expect(screen.getByLabelText('Step 1 of 4')).toBeOnTheScreen();
-  expect(await services.readEntries()).toEqual({ cigarettes: [], cravings: [], smokeFreeDays: [] });
+  expect(await services.readEntries()).toEqual(NO_ENTRIES);
   expect(services.device.loggedErrors).toEqual([]);
 });
 
@@ -62,8 +61,7 @@ test('another word shows an inline error and erases nothing', async () => {
 });
 
 test('the word is EFFACER in French', async () => {
-  const services = await renderApp({ ...LOGGED_ENTRIES, languageTag: 'fr-FR' });
-  await openTab('Profil');
+  const services = await openProfile({ ...LOGGED_ENTRIES, languageTag: 'fr-FR' });
   await pressButton('Effacer toutes les données');
 
   await enterText('Saisissez EFFACER pour confirmer', 'Effacer');
@@ -78,7 +76,7 @@ test('a failed erase shows the toast, keeps the sheet open and erases nothing', 
 
   await confirmErase('ERASE');
 
-  expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
   expect(screen.getByLabelText('Type ERASE to confirm')).toHaveDisplayValue('ERASE');
   expect((await services.readEntries()).cigarettes).toHaveLength(3);
 });

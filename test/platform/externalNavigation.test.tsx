@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
 import { createTestServices } from '../support/createTestServices';
+import { NO_ENTRIES } from '../support/entries';
+import { DISCARD_TITLE } from '../support/messages';
 import {
   advanceTime,
   enterNumber,
@@ -40,7 +42,7 @@ describe('a link', () => {
       await openLink(url);
 
       expect(screen.getByText('Let it pass')).toBeOnTheScreen();
-      expect(await readEntries()).toEqual({ cigarettes: [], cravings: [], smokeFreeDays: [] });
+      expect(await readEntries()).toEqual(NO_ENTRIES);
     },
   );
 
@@ -103,7 +105,7 @@ describe('a link', () => {
 
     await openLink('calando://today');
 
-    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
   });
 
   test('an unknown path changes nothing', async () => {

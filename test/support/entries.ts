@@ -1,6 +1,8 @@
 /** Builders of entries. `localTime` is an ISO instant whose date part is the day key. */
 import type { Cigarette, Craving } from '../../src/domain/model';
 
+export const NO_ENTRIES = { cigarettes: [], cravings: [], smokeFreeDays: [] };
+
 let nextId = 1;
 
 export function buildCigarette(localTime: string, fields: Partial<Cigarette> = {}): Cigarette {

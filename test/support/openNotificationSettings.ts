@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import type { TestOptions } from './createTestServices';
-import { openTab, pressButton, renderApp } from './renderApp';
+import { openProfile } from './openProfile';
 
-export async function openNotificationSettings(options?: TestOptions) {
-  const services = await renderApp(options);
-  await openTab('Profile');
-  await pressButton(/^Notifications/);
-  return services;
+export function openNotificationSettings(options?: TestOptions) {
+  return openProfile(options, /^Notifications/);
 }
 
 export function getSwitch(name: string) {

@@ -8,7 +8,7 @@ import type { DateTimePickerProps } from '../../src/components/pickers/DateTimeP
 import { createTestServices, type TestOptions, type TestServices } from './createTestServices';
 
 interface RenderOptions extends TestOptions {
-  /** The default is true, which spares the tests every transition. */
+  /** The default is true, which disables every transition. */
   reduceMotion?: boolean;
   DateTimePicker?: ComponentType<DateTimePickerProps>;
 }
@@ -76,6 +76,13 @@ export async function pressControl(role: string, name: Name): Promise<void> {
 
 export function pressButton(name: Name): Promise<void> {
   return pressControl('button', name);
+}
+
+/** Presses a control of `useExclusiveTask`, and advances past the delay before its task starts. */
+export async function startTask(name: Name, role = 'button'): Promise<void> {
+  await pressControl(role, name);
+  await advanceTime(100);
+  await advanceTime(0);
 }
 
 export async function longPressButton(name: Name): Promise<void> {

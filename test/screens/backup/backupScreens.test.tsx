@@ -4,14 +4,9 @@ import { BACKUP_FIXTURE_TEXT, editBackupFixture } from '../../support/backupFixt
 import type { TestOptions, TestServices } from '../../support/createTestServices';
 import { buildCigarettes } from '../../support/entries';
 import { createPickedFile } from '../../support/FakeFileService';
-import {
-  advanceTime,
-  getTab,
-  openTab,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
+import { openProfile } from '../../support/openProfile';
+import { getTab, pressButton, renderApp, startTask } from '../../support/renderApp';
 
 const ENGLISH_BACKUP = createPickedFile('backup.json', editBackupFixture('profile.language', 'en'));
 const CURRENT_LOG: TestOptions = {
@@ -19,18 +14,8 @@ const CURRENT_LOG: TestOptions = {
   cigarettes: buildCigarettes(7, '2026-03-13T09:00+01:00'),
 };
 
-/** A task starts after a short delay, in which its progress is drawn. */
-async function startTask(buttonName: string | RegExp): Promise<void> {
-  await pressButton(buttonName);
-  await advanceTime(100);
-  await advanceTime(0);
-}
-
-async function openBackupScreen(options?: TestOptions): Promise<TestServices> {
-  const services = await renderApp(options);
-  await openTab('Profile');
-  await pressButton(/^Back up and restore/);
-  return services;
+function openBackupScreen(options?: TestOptions) {
+  return openProfile(options, /^Back up and restore/);
 }
 
 async function chooseFile(services: TestServices, file: PickedFile | null): Promise<void> {
@@ -121,7 +106,7 @@ describe('restore', () => {
 
     await startTask('Replace my data');
 
-    expect(screen.getByText(/That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Replace my data' })).toBeOnTheScreen();
     expect((await services.readEntries()).cigarettes).toHaveLength(7);
   });
@@ -165,39 +150,5 @@ describe('restore', () => {
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
     expect(services.device.announcements.at(-1)).toContain(title);
     expect((await services.readStoredState()).profile).toBeNull();
-  });
-});
-
-describe('report', () => {
-  async function openReportScreen(): Promise<TestServices> {
-    const services = await renderApp({ profile: { startDate: '2025-06-01' } });
-    await openTab('Profile');
-    await pressButton(/^Report for my doctor/);
-    return services;
-  }
-
-  test('shares a PDF of the chosen period', async () => {
-    const { files } = await openReportScreen();
-
-    await pressControl('radio', '30 days');
-    await startTask('Create the PDF');
-
-    expect(files.sharedPdfs).toEqual([
-      {
-        name: 'calando-report-2026-03-10.pdf',
-        html: expect.stringContaining('9 February 2026 to 10 March 2026'),
-      },
-    ]);
-  });
-
-  test('a failure to print shows an error and allows another try', async () => {
-    const { files } = await openReportScreen();
-    jest.spyOn(files, 'sharePdf').mockRejectedValueOnce(new Error('Print failed'));
-
-    await startTask('Create the PDF');
-    expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
-
-    await startTask('Create the PDF');
-    expect(files.sharedPdfs).toHaveLength(1);
   });
 });

@@ -3,7 +3,8 @@ import { Dimensions } from 'react-native';
 import { PRESS_LOCK_MS } from '../../../src/components/common/PressLock';
 import { HaloCircle } from '../../../src/components/craving/HaloCircle';
 import type { TestOptions } from '../../support/createTestServices';
-import { buildCigarettes } from '../../support/entries';
+import { buildCigarettes, NO_ENTRIES } from '../../support/entries';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
 import {
   advanceTime,
   pressButton,
@@ -11,8 +12,6 @@ import {
   restartApp,
   resumeAppAt,
 } from '../../support/renderApp';
-
-const NO_ENTRIES = { cigarettes: [], cravings: [], smokeFreeDays: [] };
 
 async function openCraving(options?: TestOptions) {
   const services = await renderApp(options);
@@ -139,7 +138,7 @@ test.each(['I held on', 'I smoked'])(
     const { database } = await openOutcomes();
     database.setWritesFailing(true);
     await pressButton(name);
-    expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   },
 );

@@ -1,35 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import type { TestServices } from '../../support/createTestServices';
-import { buildCigarette, buildCigarettes } from '../../support/entries';
+import { DISCARD_TITLE } from '../../support/messages';
+import { openProfile } from '../../support/openProfile';
+import { CIGARETTE_ROW, GROUP_ROW, openYesterday } from '../../support/openYesterday';
 import {
   advanceTime,
   enterText,
-  openTab,
   pickValue,
   pressButton,
   pressControl,
   renderApp,
 } from '../../support/renderApp';
 
-const CIGARETTE_ROW = 'Cigarette, Coffee, 09:15';
-const GROUP_ROW = '12 cigarettes, Party · time unknown';
-const DISCARD_TITLE = 'Leave without saving?';
 const WRITE_DELAY_MS = 2000;
 
-async function openYesterday(buttonName: string) {
-  const services = await renderApp({
-    profile: { startDate: '2026-03-08' },
-    cigarettes: [
-      buildCigarette('2026-03-09T09:15:30+01:00', { triggerIds: ['coffee'] }),
-      ...buildCigarettes(12, '2026-03-09T12:00+01:00', {
-        source: 'backfilled',
-        triggerIds: ['party'],
-      }),
-    ],
-  });
-  await openTab('Tracking');
-  await pressButton(/^Yesterday/);
+async function openEditor(buttonName: string) {
+  const services = await openYesterday();
   await pressButton(buttonName);
   return services;
 }
@@ -90,14 +77,14 @@ describe('the discard confirmation', () => {
     [GROUP_ROW, 'Close'],
     ['Change the day’s total', 'Back'],
   ])('opens for a changed trigger in "%s"', async (buttonName, closeName) => {
-    await openYesterday(buttonName);
+    await openEditor(buttonName);
     await pressControl('checkbox', 'Work');
     await pressButton(closeName);
     expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
   });
 
   test('opens for a changed time', async () => {
-    await openYesterday(CIGARETTE_ROW);
+    await openEditor(CIGARETTE_ROW);
     await pressButton('Time, 09:15');
     await pickValue(600);
     await pressButton('Close');
@@ -105,17 +92,14 @@ describe('the discard confirmation', () => {
   });
 
   test('opens for a typed trigger name', async () => {
-    await renderApp();
-    await openTab('Profile');
-    await pressButton(/^Triggers/);
-    await pressButton(/^Add/);
+    await openProfile({}, /^Triggers/, 'Add a trigger');
     await enterText('Name', 'Driving');
     await pressButton('Close');
     expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
   });
 
   test('does not open for a change that was reverted', async () => {
-    await openYesterday(CIGARETTE_ROW);
+    await openEditor(CIGARETTE_ROW);
     await pressControl('checkbox', 'Coffee');
     await pressControl('checkbox', 'Coffee');
     await pressButton('Close');
@@ -125,7 +109,7 @@ describe('the discard confirmation', () => {
 
 describe('a write that ends after the user went back', () => {
   test('does not pop the screen under an entry sheet', async () => {
-    delayNextWrite(await openYesterday(CIGARETTE_ROW));
+    delayNextWrite(await openEditor(CIGARETTE_ROW));
     await pressButton('Delete');
     await pressButton('Close');
 
@@ -135,7 +119,7 @@ describe('a write that ends after the user went back', () => {
   });
 
   test('does not pop the screens under the backfill confirmation', async () => {
-    const services = await openYesterday('Change the day’s total');
+    const services = await openEditor('Change the day’s total');
     await pressButton('Save this day');
     delayNextWrite(services);
     await pressButton('Replace');
@@ -147,7 +131,7 @@ describe('a write that ends after the user went back', () => {
   });
 
   test('closes the sheet together with its discard confirmation', async () => {
-    delayNextWrite(await openYesterday(CIGARETTE_ROW));
+    delayNextWrite(await openEditor(CIGARETTE_ROW));
     await pressControl('checkbox', 'Work');
     await pressButton('Save');
     await pressButton('Close');

@@ -1,34 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import type { TestOptions, TestServices } from '../../support/createTestServices';
+import type { TestOptions } from '../../support/createTestServices';
 import { buildCigarette } from '../../support/entries';
 import { createPickedFile } from '../../support/FakeFileService';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
+import { openProfile } from '../../support/openProfile';
+import { openTab, pressButton, startTask } from '../../support/renderApp';
 
 const TIMED_TEXT = 'Date,Time,Trigger\n2026-02-20,8:00,Bus\n2026-03-10,9:00,Work';
 const AMBIGUOUS_TEXT = 'Date;Cigarettes\n01/02/2026;4';
 
-/** Presses a control and advances past the delay in which its progress is rendered. */
-async function startTask(name: string, role = 'button'): Promise<void> {
-  await pressControl(role, name);
-  await advanceTime(100);
-}
-
-async function openScreen(options?: TestOptions): Promise<TestServices> {
-  const services = await renderApp(options);
-  await openTab('Profile');
-  await pressButton(/^Back up and restore/);
-  await pressButton(/^Import and export/);
-  return services;
+function openTransferScreen(options?: TestOptions) {
+  return openProfile(options, /^Back up and restore/, /^Import and export/);
 }
 
 async function pickFile(content: string | Uint8Array, options?: TestOptions) {
-  const services = await openScreen(options);
+  const services = await openTransferScreen(options);
   services.files.pickedFile = createPickedFile('history.csv', content);
   await startTask('Choose a file');
   return services;
@@ -36,7 +22,9 @@ async function pickFile(content: string | Uint8Array, options?: TestOptions) {
 
 describe('export', () => {
   test('shares the log as a CSV file', async () => {
-    const { files } = await openScreen({ cigarettes: [buildCigarette('2026-03-10T08:05+01:00')] });
+    const { files } = await openTransferScreen({
+      cigarettes: [buildCigarette('2026-03-10T08:05+01:00')],
+    });
 
     await startTask('Export CSV');
 
@@ -50,7 +38,7 @@ describe('export', () => {
   });
 
   test('an empty log gets a message and no file', async () => {
-    const { files } = await openScreen();
+    const { files } = await openTransferScreen();
 
     await startTask('Export CSV');
 
@@ -147,13 +135,13 @@ describe('import', () => {
 
     await startTask('Add to my log');
 
-    expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add to my log' })).toBeEnabled();
     expect([await readEntries(), await readStoredState()]).toEqual(expectedData);
   });
 
   test('a slow read shows progress and cannot be started twice', async () => {
-    const { files } = await openScreen();
+    const { files } = await openTransferScreen();
     const readBytes = jest.fn(() => new Promise<Uint8Array>(() => undefined));
     files.pickedFile = { name: 'history.csv', sizeBytes: 1, readBytes };
     await startTask('Choose a file');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { listDays } from '../../../src/domain/calendar';
 import type { TestOptions } from '../../support/createTestServices';
 import { buildCigarettes, buildCraving } from '../../support/entries';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
 import {
   advanceTime,
   enterNumber,
@@ -198,7 +199,7 @@ describe('milestones', () => {
 
     await pressButton('Got it');
 
-    expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByText('3 new milestones')).toBeOnTheScreen();
     expect((await services.readStoredState()).acknowledgedMilestoneIds).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
 import { listDeliveryTimes, withEnabledFamilies } from '../../support/notifications';
 import { getSwitch, openNotificationSettings } from '../../support/openNotificationSettings';
 import {
@@ -101,7 +102,7 @@ describe('Notification settings', () => {
     await pressButton('Feedback on effort, time, 15:00');
     await pickValue(600);
 
-    expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByText('15:00')).toBeOnTheScreen();
   });
 

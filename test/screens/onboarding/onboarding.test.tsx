@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
 import {
   advanceTime,
   enterNumber,
@@ -125,7 +126,7 @@ test('after a failed Start, a second one stores the same values', async () => {
   await pressButton('Continue');
   database.setWritesFailing(true);
   await pressButton('Start');
-  expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
 
   database.setWritesFailing(false);
   await pressButton('Start');

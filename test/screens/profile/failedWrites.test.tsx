@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import type { TestOptions } from '../../support/createTestServices';
 import { insertCustomTriggers } from '../../support/customTriggers';
-import { enterText, openTab, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
+import { openProfile } from '../../support/openProfile';
+import { enterText, pressButton, pressControl } from '../../support/renderApp';
 
-async function openProfileScreen(buttonNames: (string | RegExp)[]) {
-  const services = await renderApp({
-    profile: { startDate: '2026-03-02' },
-    seed: (database) => insertCustomTriggers(database, ['Driving'], ['Phone']),
-  });
-  await openTab('Profile');
-  for (const name of buttonNames) {
-    await pressButton(name);
-  }
+const TEST_OPTIONS: TestOptions = {
+  profile: { startDate: '2026-03-02' },
+  seed: (database) => insertCustomTriggers(database, ['Driving'], ['Phone']),
+};
+
+async function openScreenWithFailingWrites(buttonNames: (string | RegExp)[]) {
+  const services = await openProfile(TEST_OPTIONS, ...buttonNames);
   const storedState = await services.readStoredState();
   services.database.setWritesFailing(true);
   return { storedState, readStoredState: services.readStoredState };
@@ -25,12 +26,12 @@ test.each([
 ])(
   'a failed save of the $form form shows the toast, keeps the input and stores nothing',
   async ({ buttons, label }) => {
-    const { storedState, readStoredState } = await openProfileScreen(buttons);
+    const { storedState, readStoredState } = await openScreenWithFailingWrites(buttons);
     await enterText(label, '15');
 
     await pressButton('Save');
 
-    expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveDisplayValue('15');
     expect(await readStoredState()).toEqual(storedState);
   },
@@ -46,11 +47,11 @@ test.each([
 ])(
   'a failed "$name" shows the toast, keeps the control and stores nothing',
   async ({ role, name, buttons }) => {
-    const { storedState, readStoredState } = await openProfileScreen(buttons);
+    const { storedState, readStoredState } = await openScreenWithFailingWrites(buttons);
 
     await pressControl(role, name);
 
-    expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByRole(role, { name })).toBeOnTheScreen();
     expect(await readStoredState()).toEqual(storedState);
   },

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { TestOptions } from '../../support/createTestServices';
+import { DISCARD_TITLE } from '../../support/messages';
+import { openProfile } from '../../support/openProfile';
 import {
   enterNumber,
   enterText,
@@ -13,11 +15,8 @@ import {
 const BASELINE_QUESTION = 'How many did you smoke a day?';
 
 /** Today is day 42 of the default plan, with a quota of 5. */
-async function openForm(rowName: string | RegExp, options: TestOptions = {}) {
-  const services = await renderApp({ profile: { startDate: '2026-01-27' }, ...options });
-  await openTab(/^Profil/);
-  await pressButton(rowName);
-  return services;
+function openForm(rowName: string | RegExp, options: TestOptions = {}) {
+  return openProfile({ profile: { startDate: '2026-01-27' }, ...options }, rowName);
 }
 
 function getStepperInput(label: string) {
@@ -72,7 +71,7 @@ describe('plan form', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
   });
 
   test('a new plan from the card of an ended plan removes that card', async () => {

@@ -1,21 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { updateRows } from '../../../src/services/storage/statements';
-import type { TestOptions } from '../../support/createTestServices';
 import { insertCustomTriggers } from '../../support/customTriggers';
-import {
-  enterText,
-  openTab,
-  pressButton,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '../../support/renderApp';
-
-async function openProfile(options?: TestOptions) {
-  const services = await renderApp(options);
-  await openTab('Profile');
-  return services;
-}
+import { openProfile } from '../../support/openProfile';
+import { enterText, openTab, pressButton, pressControl, restartApp } from '../../support/renderApp';
 
 describe('rows', () => {
   test('the backup row shows the local day of the last backup', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { TestOptions } from '../../support/createTestServices';
 import { buildCigarettes } from '../../support/entries';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
 import {
   advanceTime,
   enterText,
@@ -13,7 +14,6 @@ import {
 
 const LOG_BUTTON = '+1, log a cigarette';
 const SHEET_TITLE = 'What brought this one on?';
-const FAILURE_MESSAGE = /^That could not be saved/;
 
 async function openTriggerSheet(options?: TestOptions) {
   const services = await renderApp(options);
@@ -86,7 +86,7 @@ describe('+1', () => {
     const { database } = await renderApp();
     database.setWritesFailing(true);
     await pressButton(LOG_BUTTON);
-    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByLabelText('0 of 20 today')).toBeOnTheScreen();
   });
 });
@@ -150,7 +150,7 @@ describe('the Trigger sheet', () => {
     await pressControl('checkbox', 'Coffee');
     database.setWritesFailing(true);
     await pressButton('Save');
-    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Coffee' })).toBeChecked();
   });
 
@@ -159,7 +159,7 @@ describe('the Trigger sheet', () => {
     await typeCustomTrigger('Driving');
     database.setWritesFailing(true);
     await pressButton('Add');
-    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByLabelText('Your own trigger')).toHaveDisplayValue('Driving');
   });
 
@@ -222,7 +222,7 @@ describe('the hour picker', () => {
     await pressButton('Forgot one?');
     database.setWritesFailing(true);
     await pressButton('09:00');
-    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: '09:00' })).toBeOnTheScreen();
   });
 });

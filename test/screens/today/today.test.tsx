@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCigarette, buildCigarettes, buildCraving } from '../../support/entries';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
 import { advanceTime, pressButton, renderApp, resumeAppAt } from '../../support/renderApp';
-
-const FAILURE_MESSAGE = /^That could not be saved/;
 
 test('a count over the quota has a neutral message', async () => {
   await renderApp({ cigarettes: buildCigarettes(21, '2026-03-10T09:00+01:00') });
@@ -106,7 +105,7 @@ describe('the card for unlogged days', () => {
       const { database } = await openUnloggedDays();
       database.setWritesFailing(true);
       await pressButton(name);
-      expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
       expect(screen.getByRole('button', { name })).toBeOnTheScreen();
     },
   );
@@ -131,7 +130,7 @@ describe('the card for an ended plan', () => {
     const { database } = await renderApp({ profile });
     database.setWritesFailing(true);
     await pressButton('Keep this goal');
-    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByText('You have reached the end of your plan')).toBeOnTheScreen();
   });
 });
@@ -179,7 +178,7 @@ describe('the offer of a slower pace', () => {
       const { database } = await renderApp(overQuotaLog);
       database.setWritesFailing(true);
       await pressButton(name);
-      expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
       expect(screen.getByRole('button', { name })).toBeOnTheScreen();
     },
   );

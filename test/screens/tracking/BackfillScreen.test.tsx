@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { TestOptions } from '../../support/createTestServices';
-import { buildCigarettes } from '../../support/entries';
+import { buildCigarettes, NO_ENTRIES } from '../../support/entries';
+import { DISCARD_TITLE, WRITE_ERROR_TEXT } from '../../support/messages';
 import {
   enterNumber,
   openTab,
@@ -100,7 +101,7 @@ test.each(['101', '', '1,5'])('the count "%s" is an inline error', async (text) 
   await saveCount(text);
 
   expect(screen.getByText('Enter a whole number from 0 to 100.')).toBeOnTheScreen();
-  expect(await readEntries()).toEqual({ cigarettes: [], cravings: [], smokeFreeDays: [] });
+  expect(await readEntries()).toEqual(NO_ENTRIES);
 });
 
 test('leaving a changed count asks first', async () => {
@@ -109,7 +110,7 @@ test('leaving a changed count asks first', async () => {
 
   await pressButton('Back');
 
-  expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: DISCARD_TITLE })).toBeOnTheScreen();
 });
 
 test('a failed save shows the toast, keeps the form and stores nothing', async () => {
@@ -118,7 +119,7 @@ test('a failed save shows the toast, keeps the form and stores nothing', async (
 
   await saveCount(12);
 
-  expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
   expect(getCountField()).toHaveDisplayValue('12');
   expect((await readEntries()).cigarettes).toEqual([]);
 });
@@ -130,7 +131,7 @@ test('a failed replacement shows the toast, keeps the confirmation and the old e
 
   await pressButton('Replace');
 
-  expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
   expect(screen.getByLabelText('New count: 12')).toBeOnTheScreen();
   expect((await readEntries()).cigarettes).toEqual(LOGGED_YESTERDAY.cigarettes);
 });

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import type { TestOptions } from '../../support/createTestServices';
-import { buildCigarette, buildCigarettes, buildCraving } from '../../support/entries';
+import { WRITE_ERROR_TEXT } from '../../support/messages';
+import {
+  CIGARETTE_ROW,
+  CRAVING_ROW,
+  GROUP_ROW,
+  openYesterday,
+  TIMED_CIGARETTE,
+  YESTERDAY_ENTRIES,
+} from '../../support/openYesterday';
 import {
   advanceTime,
   openTab,
@@ -10,30 +17,7 @@ import {
   renderApp,
 } from '../../support/renderApp';
 
-const CIGARETTE_ROW = 'Cigarette, Coffee, 09:15';
-const CRAVING_ROW = 'Held on, Breathed for 2 min, 16:00';
-const GROUP_ROW = '12 cigarettes, Party · time unknown';
-
-const cigarette = buildCigarette('2026-03-09T09:15:30+01:00', { triggerIds: ['coffee'] });
-const YESTERDAY_ROWS: TestOptions = {
-  cigarettes: [
-    cigarette,
-    ...buildCigarettes(12, '2026-03-09T12:00+01:00', {
-      source: 'backfilled',
-      triggerIds: ['party'],
-    }),
-  ],
-  cravings: [buildCraving('2026-03-09T16:00+01:00')],
-};
-
-async function openYesterday(options = YESTERDAY_ROWS) {
-  const services = await renderApp({ profile: { startDate: '2026-03-08' }, ...options });
-  await openTab('Tracking');
-  await pressButton(/^Yesterday/);
-  return services;
-}
-
-function queryRow(name: string) {
+function queryButton(name: string) {
   return screen.queryByRole('button', { name });
 }
 
@@ -59,11 +43,11 @@ test.each([
 
   await pressButton(rowName);
   await pressButton('Delete');
-  expect(queryRow(rowName)).not.toBeOnTheScreen();
+  expect(queryButton(rowName)).not.toBeOnTheScreen();
   expect(screen.getByLabelText(expectedMetric)).toBeOnTheScreen();
 
   await pressButton('Undo');
-  expect(queryRow(rowName)).toBeOnTheScreen();
+  expect(queryButton(rowName)).toBeOnTheScreen();
   expect(await readEntries()).toEqual(initialEntries);
 });
 
@@ -73,10 +57,10 @@ test('the Undo of a delete lasts 8 s', async () => {
   await pressButton('Delete');
 
   await advanceTime(7700);
-  expect(queryRow('Undo')).toBeOnTheScreen();
+  expect(queryButton('Undo')).toBeOnTheScreen();
 
   await advanceTime(400);
-  expect(queryRow('Undo')).not.toBeOnTheScreen();
+  expect(queryButton('Undo')).not.toBeOnTheScreen();
 });
 
 test('Undo still works after a tab change', async () => {
@@ -102,7 +86,7 @@ test('a cigarette takes a new time and new triggers', async () => {
   await pressControl('checkbox', 'Alcohol');
   await pressButton('Save');
 
-  expect(queryRow('Cigarette, Alcohol, 21:05')).toBeOnTheScreen();
+  expect(queryButton('Cigarette, Alcohol, 21:05')).toBeOnTheScreen();
 });
 
 test('updating the triggers keeps the exact instant', async () => {
@@ -113,7 +97,7 @@ test('updating the triggers keeps the exact instant', async () => {
   await pressButton('Save');
 
   expect((await readEntries()).cigarettes[0]).toEqual({
-    ...cigarette,
+    ...TIMED_CIGARETTE,
     triggerIds: ['coffee', 'work'],
   });
 });
@@ -142,7 +126,7 @@ test('a future time is an inline error and is not saved', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('That time is still to come. Choose an earlier one.')).toBeOnTheScreen();
-  expect((await readEntries()).cigarettes[0]).toEqual(cigarette);
+  expect((await readEntries()).cigarettes[0]).toEqual(TIMED_CIGARETTE);
 });
 
 test('the triggers of a backfilled group are updated together', async () => {
@@ -153,7 +137,7 @@ test('the triggers of a backfilled group are updated together', async () => {
   await pressControl('checkbox', 'Work');
   await pressButton('Save');
 
-  expect(queryRow('12 cigarettes, Work · time unknown')).toBeOnTheScreen();
+  expect(queryButton('12 cigarettes, Work · time unknown')).toBeOnTheScreen();
 });
 
 test.each([
@@ -170,7 +154,7 @@ test.each([
 
   await pressButton(action);
 
-  expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Work' })).toBeChecked();
   expect(await readEntries()).toEqual(initialEntries);
 });
@@ -187,11 +171,11 @@ test('deleting the mark of a smoke-free day makes it unlogged', async () => {
 });
 
 test('a day before the plan has its count, and no quota, savings or backfill', async () => {
-  await openYesterday({ ...YESTERDAY_ROWS, profile: {} });
+  await openYesterday({ ...YESTERDAY_ENTRIES, profile: {} });
 
   expect(screen.getByLabelText('Smoked: 13')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Saved:/)).not.toBeOnTheScreen();
-  expect(queryRow('Change the day’s total')).not.toBeOnTheScreen();
+  expect(queryButton('Change the day’s total')).not.toBeOnTheScreen();
 });
 
 test('Today’s timeline opens today, which counts without an entry', async () => {

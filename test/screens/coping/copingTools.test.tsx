@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { insertRows } from '../../../src/services/storage/statements';
 import type { TestOptions, TestServices } from '../../support/createTestServices';
+import { insertCustomTriggers } from '../../support/customTriggers';
 import { buildCigarettes } from '../../support/entries';
+import { DISCARD_TITLE, WRITE_ERROR_TEXT } from '../../support/messages';
+import { openProfile } from '../../support/openProfile';
 import { advanceTime, enterText, openTab, pressButton, renderApp } from '../../support/renderApp';
 
 const PLAN_FIELD = 'When it happens, what will you do?';
@@ -25,11 +28,8 @@ function seedReasons(...texts: string[]): TestOptions['seed'] {
     );
 }
 
-async function openReasons(...texts: string[]) {
-  const services = await renderApp({ seed: seedReasons(...texts) });
-  await openTab('Profile');
-  await pressButton(/^My reasons/);
-  return services;
+function openReasons(...texts: string[]) {
+  return openProfile({ seed: seedReasons(...texts) }, /^My reasons/);
 }
 
 async function openTopPlanForm() {
@@ -49,7 +49,7 @@ async function expectFailedWrite(services: TestServices, write: () => Promise<vo
   const storedState = await services.readStoredState();
   services.database.setWritesFailing(true);
   await write();
-  expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
   expect(await services.readStoredState()).toEqual(storedState);
 }
 
@@ -78,7 +78,7 @@ describe('coping plans', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: DISCARD_TITLE })).toBeOnTheScreen();
   });
 
   test('a failed save keeps the form and its text', async () => {
@@ -89,22 +89,28 @@ describe('coping plans', () => {
     expect(screen.getByLabelText(PLAN_FIELD)).toHaveDisplayValue('I walk.');
   });
 
-  test('the list offers active custom triggers, and shows a saved plan', async () => {
-    await renderApp({
-      seed: (database) =>
-        insertRows(database, 'triggers', [
-          { id: 'car', customLabel: 'Driving', archived: false },
-          { id: 'bus', customLabel: 'Bus stop', archived: true },
-        ]),
+  describe('of custom triggers', () => {
+    function openCopingPlans() {
+      const seed: TestOptions['seed'] = (database) =>
+        insertCustomTriggers(database, ['Driving'], ['Bus stop']);
+      return openProfile({ seed }, 'Coping plans');
+    }
+
+    test('the list omits an archived trigger', async () => {
+      await openCopingPlans();
+
+      expect(screen.getByText('Driving')).toBeOnTheScreen();
+      expect(screen.queryByText('Bus stop')).not.toBeOnTheScreen();
     });
-    await openTab('Profile');
-    await pressButton('Coping plans');
 
-    await pressButton(/^Driving, No plan yet/);
-    await saveText(PLAN_FIELD, 'I sing along.');
+    test('the list shows a saved plan', async () => {
+      await openCopingPlans();
+      await pressButton(/^Driving, No plan yet/);
 
-    expect(screen.getByRole('button', { name: 'Driving, I sing along.' })).toBeOnTheScreen();
-    expect(screen.queryByText('Bus stop')).not.toBeOnTheScreen();
+      await saveText(PLAN_FIELD, 'I sing along.');
+
+      expect(screen.getByRole('button', { name: 'Driving, I sing along.' })).toBeOnTheScreen();
+    });
   });
 });
 
