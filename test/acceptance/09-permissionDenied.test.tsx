@@ -37,18 +37,32 @@ test('a fresh Android 13 install has enabled toggles, no banner and no prompt', 
   expect(scheduler.promptCount).toBe(0);
 });
 
-test('refusing the prompt leaves the toggle off and shows the banner, after a restart too', async () => {
-  const services = await openNotificationSettings();
-  services.scheduler.shouldGrantPermission = false;
+describe('refusing the prompt', () => {
+  async function refusePrompt() {
+    const services = await openNotificationSettings();
+    services.scheduler.shouldGrantPermission = false;
+    await pressControl('switch', 'Encouragement');
+    return services;
+  }
 
-  await pressControl('switch', 'Encouragement');
+  test('leaves the toggle off', async () => {
+    await refusePrompt();
 
-  expect(getSwitch('Encouragement')).not.toBeChecked();
-  expect(services.device.announcements).toContain(BANNER_TITLE);
+    expect(getSwitch('Encouragement')).not.toBeChecked();
+  });
 
-  await restartApp(services);
-  await openTab('Profile');
-  await pressButton('Notifications, Off');
+  test('announces the banner', async () => {
+    const { device } = await refusePrompt();
 
-  expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+    expect(device.announcements).toContain(BANNER_TITLE);
+  });
+
+  test('still shows the banner after a restart', async () => {
+    await restartApp(await refusePrompt());
+    await openTab('Profile');
+
+    await pressButton('Notifications, Off');
+
+    expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+  });
 });

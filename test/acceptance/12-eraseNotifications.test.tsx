@@ -16,14 +16,21 @@ async function eraseAllData() {
   await pressButton('Erase everything');
 }
 
-test('erasing leaves no notification pending, after a restart too', async () => {
-  const services = await renderApp(withEnabledFamilies(NOTIFICATION_FAMILIES));
-  expect(services.scheduler.pending).toHaveLength(30);
+test('erasing cancels every pending notification', async () => {
+  const { scheduler } = await renderApp(withEnabledFamilies(NOTIFICATION_FAMILIES));
+  expect(scheduler.pending).toHaveLength(30);
 
   await eraseAllData();
-  expect(services.scheduler.pending).toEqual([]);
+
+  expect(scheduler.pending).toEqual([]);
+});
+
+test('a restart after erasing schedules no notification', async () => {
+  const services = await renderApp(withEnabledFamilies(NOTIFICATION_FAMILIES));
+  await eraseAllData();
 
   await restartApp(services);
+
   expect(services.scheduler.pending).toEqual([]);
 });
 

@@ -25,43 +25,70 @@ async function chooseFile(services: TestServices, file: PickedFile | null): Prom
 }
 
 describe('backup', () => {
-  test('shares a dated JSON file and shows when it was created', async () => {
+  test('shares a dated JSON file', async () => {
     const { files } = await openBackupScreen();
-    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 
     await startTask('Create a backup');
 
     expect(files.sharedTextFiles).toMatchObject([
       { name: 'calando-backup-2026-03-10.json', mimeType: 'application/json' },
     ]);
+  });
+
+  test('shows when the last one was created', async () => {
+    await openBackupScreen();
+    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+
+    await startTask('Create a backup');
+
     expect(screen.getByText('Last created on 10 March at 14:30')).toBeOnTheScreen();
   });
 
-  test('shows progress, and cannot be started again or left meanwhile', async () => {
-    const { files } = await openBackupScreen();
-    const shareSpy = jest
-      .spyOn(files, 'shareTextFile')
-      .mockReturnValue(new Promise(() => undefined));
+  describe('in progress', () => {
+    const PROGRESS_LABEL = 'Preparing your backup…';
 
-    await startTask('Create a backup');
-    await startTask('Preparing your backup…');
-    await pressButton('Back');
+    async function startPendingBackup() {
+      const { files } = await openBackupScreen();
+      const shareSpy = jest
+        .spyOn(files, 'shareTextFile')
+        .mockReturnValue(new Promise(() => undefined));
+      await startTask('Create a backup');
+      return shareSpy;
+    }
 
-    expect(screen.getByRole('button', { name: 'Preparing your backup…' })).toBeBusy();
-    expect(shareSpy).toHaveBeenCalledTimes(1);
+    test('cannot be started again', async () => {
+      const shareSpy = await startPendingBackup();
+
+      await startTask(PROGRESS_LABEL);
+
+      expect(shareSpy).toHaveBeenCalledTimes(1);
+    });
+
+    test('stays on screen and busy after Back', async () => {
+      await startPendingBackup();
+
+      await pressButton('Back');
+
+      expect(screen.getByRole('button', { name: PROGRESS_LABEL })).toBeBusy();
+    });
   });
 });
 
 describe('restore', () => {
-  test('previews the dates and counts, and what it replaces, before any change', async () => {
-    const services = await openBackupScreen(CURRENT_LOG);
-
-    await chooseFile(services, ENGLISH_BACKUP);
+  test('previews the dates and counts of the backup', async () => {
+    await chooseFile(await openBackupScreen(CURRENT_LOG), ENGLISH_BACKUP);
 
     expect(screen.getByText('Backup of 12 March 2026 at 20:30')).toBeOnTheScreen();
     expect(screen.getByText('Log from 2 March 2026 to 11 March 2026')).toBeOnTheScreen();
     expect(screen.getByLabelText('cigarettes: 4')).toBeOnTheScreen();
     expect(screen.getByLabelText('cravings: 3')).toBeOnTheScreen();
+  });
+
+  test('says what it will replace, before any change', async () => {
+    const services = await openBackupScreen(CURRENT_LOG);
+
+    await chooseFile(services, ENGLISH_BACKUP);
+
     expect(screen.getByText(/and 1 logged day will be replaced/)).toBeOnTheScreen();
     expect((await services.readEntries()).cigarettes).toHaveLength(7);
   });
@@ -86,16 +113,27 @@ describe('restore', () => {
     expect(screen.getByLabelText('0 of 18 today')).toBeOnTheScreen();
   });
 
-  test('from onboarding, opens Today in the language of the backup and schedules its reminders', async () => {
-    const services = await renderApp({ now: CURRENT_LOG.now, profile: null });
-    await chooseFile(services, createPickedFile('backup.json', BACKUP_FIXTURE_TEXT));
+  describe('from onboarding', () => {
+    async function restoreFrenchBackup() {
+      const services = await renderApp({ now: CURRENT_LOG.now, profile: null });
+      await chooseFile(services, createPickedFile('backup.json', BACKUP_FIXTURE_TEXT));
+      await startTask('Restore this backup');
+      return services;
+    }
 
-    await startTask('Restore this backup');
+    test('opens Today in the language of the backup', async () => {
+      await restoreFrenchBackup();
 
-    expect(getTab('Aujourd’hui')).toBeSelected();
-    expect(services.scheduler.pending[0]).toMatchObject({
-      family: 'encouragement',
-      deliverAt: Date.parse('2026-03-14T08:30+01:00'),
+      expect(getTab('Aujourd’hui')).toBeSelected();
+    });
+
+    test('schedules the notifications of the backup', async () => {
+      const { scheduler } = await restoreFrenchBackup();
+
+      expect(scheduler.pending[0]).toMatchObject({
+        family: 'encouragement',
+        deliverAt: Date.parse('2026-03-14T08:30+01:00'),
+      });
     });
   });
 

@@ -54,9 +54,14 @@ async function expectFailedWrite(services: TestServices, write: () => Promise<vo
 }
 
 describe('coping plans', () => {
+  test('the form opens with the suggestion of a built-in trigger', async () => {
+    await openTopPlanForm();
+
+    expect(screen.getByLabelText(PLAN_FIELD)).toHaveDisplayValue(/^When I have a coffee/);
+  });
+
   test('editing the suggestion of the top trigger updates Insights', async () => {
     await openTopPlanForm();
-    expect(screen.getByLabelText(PLAN_FIELD)).toHaveDisplayValue(/^When I have a coffee/);
 
     await saveText(PLAN_FIELD, 'I drink it on the balcony.');
 
@@ -72,7 +77,7 @@ describe('coping plans', () => {
     expect(screen.getByText('Use 140 characters or fewer.')).toBeOnTheScreen();
   });
 
-  test('leaving a changed plan asks first', async () => {
+  test('leaving a changed plan opens the discard confirmation', async () => {
     await openTopPlanForm();
     await enterText(PLAN_FIELD, 'I walk.');
 
@@ -144,13 +149,22 @@ describe('reasons', () => {
     expect((await services.readStoredState()).reasons).toEqual([{ id: 'Sea', text: 'Mountains' }]);
   });
 
-  test('a delete asks nothing, even after typing, and can be undone', async () => {
+  test('a delete after typing opens no discard confirmation', async () => {
     await openReasons('Sea');
     await pressButton('Sea');
     await enterText('Your reason', 'Se');
 
     await pressButton('Delete this reason');
+
     expect(screen.getByText('Why do you want to smoke less?')).toBeOnTheScreen();
+  });
+
+  test('Undo restores the stored text of a deleted reason', async () => {
+    await openReasons('Sea');
+    await pressButton('Sea');
+    await enterText('Your reason', 'Se');
+    await pressButton('Delete this reason');
+
     await pressButton('Undo');
 
     expect(screen.getByRole('button', { name: 'Sea' })).toBeOnTheScreen();
@@ -183,7 +197,7 @@ describe('reasons', () => {
 
 describe('the card of the craving screen', () => {
   test('steps from the plan for this hour to a reason, then to a tip', async () => {
-    const { device } = await renderApp({ ...TAGGED_DAY, seed: seedReasons('Sea') });
+    await renderApp({ ...TAGGED_DAY, seed: seedReasons('Sea') });
     await pressButton('I want to smoke');
 
     await pressButton(STRESS_CARD);
@@ -192,11 +206,19 @@ describe('the card of the craving screen', () => {
     expect(
       screen.getByRole('button', { name: /^Something to try\. Take a short walk/ }),
     ).toBeOnTheScreen();
+  });
+
+  test('announces the next card', async () => {
+    const { device } = await renderApp({ ...TAGGED_DAY, seed: seedReasons('Sea') });
+    await pressButton('I want to smoke');
+
+    await pressButton(STRESS_CARD);
+
     expect(device.announcements).toContain('Your reason. Sea');
   });
 
   test.each([true, false])(
-    'does not render as time passes, with reduceMotion %s',
+    'does not re-render as time passes, with reduceMotion %s',
     async (reduceMotion) => {
       await renderApp({ ...TAGGED_DAY, reduceMotion });
       await pressButton('I want to smoke');

@@ -26,7 +26,7 @@ async function openOutcomes(options?: TestOptions) {
   return services;
 }
 
-test('locked at 1:30 for 60 s, the timer shows 0:30', async () => {
+test('after 60 s in the background from 1:30, the timer shows 0:30', async () => {
   const services = await openCraving({ now: '2026-03-10T14:30+01:00' });
   await advanceTime(30_000);
   await resumeAppAt(services, '2026-03-10T14:31:30.500+01:00');
@@ -48,7 +48,7 @@ test('the screen stays awake only while the timer runs', async () => {
   expect(device.isScreenAwake).toBe(false);
 });
 
-test('a double tap on Skip does not reach the outcomes', async () => {
+test('a double tap on Skip does not press the control that replaces it', async () => {
   await openCraving();
   await pressButton('Skip');
 
@@ -90,7 +90,7 @@ test('the duration is the time that the timer ran, not the time until the answer
   expect((await readEntries()).cravings).toMatchObject([{ durationSec: 45, outcome: 'resisted' }]);
 });
 
-test('two more minutes stay one craving with the total duration', async () => {
+test('"Two more minutes" saves one craving with the total duration', async () => {
   const { readEntries } = await openCraving();
   await advanceTime(120_000);
   await pressButton('Two more minutes');
@@ -100,11 +100,15 @@ test('two more minutes stay one craving with the total duration', async () => {
   expect((await readEntries()).cravings).toMatchObject([{ durationSec: 150 }]);
 });
 
-test('"I held on" is acknowledged, then counted on Today', async () => {
+test('"I held on" is acknowledged', async () => {
   await openOutcomes();
   await pressButton('I held on');
   expect(screen.getByRole('heading', { name: 'You held on' })).toBeOnTheScreen();
+});
 
+test('"I held on" is counted on Today', async () => {
+  await openOutcomes();
+  await pressButton('I held on');
   await pressButton('Done');
   expect(screen.getByLabelText('Held on: 1')).toBeOnTheScreen();
 });

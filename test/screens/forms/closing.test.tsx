@@ -52,7 +52,7 @@ describe('the Trigger sheet', () => {
     expect(screen.getByLabelText('Your own trigger')).toBeOnTheScreen();
   });
 
-  test('asks before it discards a typed label, and keeps it on request', async () => {
+  test('keeps a typed label when the discard confirmation is cancelled', async () => {
     await typeInTriggerSheet('Driving');
     await pressButton('Close');
     await pressButton('Keep editing');
@@ -96,6 +96,14 @@ describe('the discard confirmation', () => {
     await enterText('Name', 'Driving');
     await pressButton('Close');
     expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
+  });
+
+  test('closes the form without saving on "Leave"', async () => {
+    await openEditor(CIGARETTE_ROW);
+    await pressControl('checkbox', 'Work');
+    await pressButton('Close');
+    await pressButton('Leave');
+    expect(screen.getByRole('button', { name: CIGARETTE_ROW })).toBeOnTheScreen();
   });
 
   test('does not open for a change that was reverted', async () => {

@@ -64,6 +64,11 @@ describe('preview', () => {
     ]) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
+  });
+
+  test('quotes an unreadable value with its row number', async () => {
+    await pickFile('Date,Cigarettes\n2026-02-01,4\n2026-02-02,0\n2026-02-03,2.5');
+
     expect(screen.getByText('Row 4: “2.5”')).toBeOnTheScreen();
   });
 
@@ -125,7 +130,7 @@ describe('import', () => {
     expect((await readEntries()).cigarettes).toEqual([]);
   });
 
-  test('a failure after the first rows leaves the old data whole and the preview open', async () => {
+  test('a failure after the first rows leaves the data unchanged and the preview open', async () => {
     const { database, readEntries, readStoredState } = await pickFile(TIMED_TEXT, {
       cigarettes: [buildCigarette('2026-03-10T08:05+01:00')],
       smokeFreeDays: ['2026-02-20'],
@@ -140,7 +145,7 @@ describe('import', () => {
     expect([await readEntries(), await readStoredState()]).toEqual(expectedData);
   });
 
-  test('a slow read shows progress and cannot be started twice', async () => {
+  test('no other task can start during a slow read', async () => {
     const { files } = await openTransferScreen();
     const readBytes = jest.fn(() => new Promise<Uint8Array>(() => undefined));
     files.pickedFile = { name: 'history.csv', sizeBytes: 1, readBytes };
@@ -167,12 +172,18 @@ test.each([
   expect(screen.getByText(cause)).toBeOnTheScreen();
 });
 
-describe('a screen reader', () => {
-  test('announces the preview, then the completed import', async () => {
+describe('announcements', () => {
+  test('the preview is announced', async () => {
     const { device } = await pickFile(TIMED_TEXT);
+
     expect(device.announcements.at(-1)).toBe('The preview of history.csv is ready.');
+  });
+
+  test('the completed import is announced', async () => {
+    const { device } = await pickFile(TIMED_TEXT);
 
     await startTask('Add to my log');
+
     expect(device.announcements.at(-1)).toBe('These entries are now in your log.');
   });
 });

@@ -40,24 +40,32 @@ function getHeading(name: string) {
   return screen.getByRole('heading', { name });
 }
 
-test.each([true, false])(
-  'shows the week and the peak, with reduceMotion %s',
-  async (reduceMotion) => {
-    await openInsights({ ...TWO_WEEKS, reduceMotion });
+describe.each([true, false])('with reduceMotion %s', (reduceMotion) => {
+  beforeEach(() => openInsights({ ...TWO_WEEKS, reduceMotion }));
 
+  test('the last 7 days are compared with the baseline and the week before', () => {
     expect(screen.getByText('30% fewer')).toBeOnTheScreen();
     expect(screen.getByText('14 a day, down from 20 at the start.')).toBeOnTheScreen();
     expect(screen.getByText('The week before: 16 a day.')).toBeOnTheScreen();
+  });
+
+  test('the last 7 days total the resisted cravings and the savings', () => {
     expect(screen.getByText('1 craving overcome')).toBeOnTheScreen();
     expect(screen.getByText('€33.60 saved')).toBeOnTheScreen();
+  });
+
+  test('the label of the heatmap names its peak', () => {
     expect(
       screen.getByRole('img', { name: /Most often from 08:00 to 10:00\.$/ }),
     ).toBeOnTheScreen();
-    expect(screen.getByText('3 new milestones')).toBeOnTheScreen();
-  },
-);
+  });
 
-test('is translated into French', async () => {
+  test('the new milestones are counted', () => {
+    expect(screen.getByText('3 new milestones')).toBeOnTheScreen();
+  });
+});
+
+test('every card is translated into French', async () => {
   await openInsights({ ...TWO_WEEKS, languageTag: 'fr-FR' });
 
   expect(screen.getByText('30 % de moins')).toBeOnTheScreen();
@@ -67,7 +75,7 @@ test('is translated into French', async () => {
   expect(screen.getByText('3 nouvelles étapes franchies')).toBeOnTheScreen();
 });
 
-test('describes a week above the baseline neutrally', async () => {
+test('a week above the baseline is described neutrally', async () => {
   await openInsights({ ...TWO_WEEKS, cigarettes: buildDays('2026-03-07', '2026-03-09', 23) });
 
   expect(screen.getByText('23 a day')).toBeOnTheScreen();
@@ -106,7 +114,7 @@ describe('the calendar', () => {
     expect(getHeading('Monday 9 March')).toBeOnTheScreen();
   });
 
-  test('opens the backfill form on an unlogged day, and shows the saved count', async () => {
+  test('backfilling an unlogged day updates its cell and the totals', async () => {
     await openInsights();
 
     await pressButton('Tuesday 3 March, not logged, catch up');
@@ -128,16 +136,34 @@ describe('the calendar', () => {
     expect(screen.queryByLabelText(/23 February/)).not.toBeOnTheScreen();
   });
 
-  test('pages by year and by month to the first entry, and no further', async () => {
-    const { device } = await openInsights({ cigarettes: buildDays('2025-02-03', '2025-02-03', 9) });
+  test('does not page beyond the current month', async () => {
+    await openInsights();
+
     expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+  });
 
-    await pressButton('A year earlier');
-    await pressButton('Previous month');
+  describe('paged back by a year and a month', () => {
+    async function openFirstMonth() {
+      const services = await openInsights({ cigarettes: buildDays('2025-02-03', '2025-02-03', 9) });
+      await pressButton('A year earlier');
+      await pressButton('Previous month');
+      return services;
+    }
 
-    expect(screen.getByLabelText(/3 February 2025, 9 logged, before your plan$/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
-    expect(device.announcements).toEqual(['March 2025', 'February 2025']);
+    test('stops at the month of the first entry', async () => {
+      await openFirstMonth();
+
+      expect(
+        screen.getByLabelText(/3 February 2025, 9 logged, before your plan$/),
+      ).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+    });
+
+    test('announces each month', async () => {
+      const { device } = await openFirstMonth();
+
+      expect(device.announcements).toEqual(['March 2025', 'February 2025']);
+    });
   });
 
   test.each([
@@ -161,14 +187,26 @@ describe('the calendar', () => {
 });
 
 describe('milestones', () => {
-  test('several reached at once are one acknowledgement, which is shown once', async () => {
-    const services = await openInsights();
+  test('several reached at once are listed in one acknowledgement', async () => {
+    await openInsights();
+
     expect(
       screen.getByText('20 cigarettes avoided €25 saved 3 days within goal'),
     ).toBeOnTheScreen();
+  });
+
+  test('"Got it" removes the acknowledgement', async () => {
+    await openInsights();
 
     await pressButton('Got it');
+
     expect(screen.queryByText(/new milestone/)).not.toBeOnTheScreen();
+  });
+
+  test('a dismissed acknowledgement is absent after a restart', async () => {
+    const services = await openInsights();
+    await pressButton('Got it');
+
     await restartApp(services);
     await openTab('Insights');
 

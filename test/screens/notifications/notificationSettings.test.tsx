@@ -12,16 +12,32 @@ import {
 import { submitOnboarding } from '../../support/submitOnboarding';
 
 describe('Notification settings', () => {
-  test('enabling the first family prompts, then schedules it from tomorrow at 09:00', async () => {
-    const { scheduler } = await openNotificationSettings();
+  describe('enabling the first family', () => {
+    async function enableEncouragement() {
+      const { scheduler } = await openNotificationSettings();
+      await pressControl('switch', 'Encouragement');
+      return scheduler;
+    }
 
-    await pressControl('switch', 'Encouragement');
+    test('prompts once for the permission', async () => {
+      const scheduler = await enableEncouragement();
 
-    expect(scheduler.promptCount).toBe(1);
-    expect(getSwitch('Encouragement')).toBeChecked();
-    expect(screen.getByText('The next one comes tomorrow.')).toBeOnTheScreen();
-    expect(listDeliveryTimes(scheduler)[0]).toBe('2026-03-11T08:00');
-    expect(new Set(scheduler.pending.map(({ body }) => body)).size).toBe(30);
+      expect(scheduler.promptCount).toBe(1);
+    });
+
+    test('schedules it from tomorrow at 09:00', async () => {
+      const scheduler = await enableEncouragement();
+
+      expect(getSwitch('Encouragement')).toBeChecked();
+      expect(screen.getByText('The next one comes tomorrow.')).toBeOnTheScreen();
+      expect(listDeliveryTimes(scheduler)[0]).toBe('2026-03-11T08:00');
+    });
+
+    test('schedules 30 distinct texts', async () => {
+      const scheduler = await enableEncouragement();
+
+      expect(new Set(scheduler.pending.map(({ body }) => body)).size).toBe(30);
+    });
   });
 
   test('changing the time keeps the frequency and adds no duplicate', async () => {
@@ -71,15 +87,29 @@ describe('Notification settings', () => {
     expect(screen.queryByText(/^The next one/)).not.toBeOnTheScreen();
   });
 
-  test('"All off" cancels everything, and switching it back restores the choices', async () => {
+  test('"All off" cancels every notification', async () => {
+    const { scheduler } = await openNotificationSettings(withEnabledFamilies(['feedback']));
+
+    await pressControl('switch', 'All off');
+
+    expect(scheduler.pending).toEqual([]);
+  });
+
+  test('"All off" unchecks and disables the three families', async () => {
+    await openNotificationSettings(withEnabledFamilies(['feedback']));
+
+    await pressControl('switch', 'All off');
+
+    expect(screen.getAllByRole('switch', { disabled: true, checked: false })).toHaveLength(3);
+  });
+
+  test('clearing "All off" restores the settings and their schedule', async () => {
     const { scheduler } = await openNotificationSettings(withEnabledFamilies(['feedback']));
     const deliveryTimes = listDeliveryTimes(scheduler);
+    await pressControl('switch', 'All off');
 
     await pressControl('switch', 'All off');
-    expect(scheduler.pending).toEqual([]);
-    expect(screen.getAllByRole('switch', { disabled: true, checked: false })).toHaveLength(3);
 
-    await pressControl('switch', 'All off');
     expect(getSwitch('Feedback on effort')).toBeChecked();
     expect(listDeliveryTimes(scheduler)).toEqual(deliveryTimes);
   });
@@ -106,7 +136,7 @@ describe('Notification settings', () => {
     expect(screen.getByText('15:00')).toBeOnTheScreen();
   });
 
-  test('a family restored onto a phone that was never asked is off until it prompts', async () => {
+  test('an enabled family is shown off until the permission has been requested', async () => {
     const { scheduler } = await openNotificationSettings({
       ...withEnabledFamilies(['feedback']),
       permission: 'undetermined',
@@ -147,7 +177,7 @@ describe('Remind me later', () => {
     });
   });
 
-  test('the reminder survives a restart', async () => {
+  test('the reminder is still pending after a restart', async () => {
     const services = await requestReminder();
 
     await restartApp(services);
@@ -163,7 +193,7 @@ describe('Remind me later', () => {
     expect(scheduler.pending).toEqual([]);
   });
 
-  test('a denied permission promises no reminder', async () => {
+  test('a denied permission says that there will be no reminder', async () => {
     await renderApp({ profile: null, permission: 'denied' });
 
     await pressButton('Remind me later');

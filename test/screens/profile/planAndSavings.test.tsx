@@ -19,18 +19,26 @@ function openForm(rowName: string | RegExp, options: TestOptions = {}) {
   return openProfile({ profile: { startDate: '2026-01-27' }, ...options }, rowName);
 }
 
-function getStepperInput(label: string) {
-  return screen.getByLabelText(`Type a number: ${label}`);
-}
-
 describe('plan form', () => {
-  test('starting from 15 at quota 5 is previewed, then shown on Today', async () => {
+  test('the start value defaults to today’s quota', async () => {
     await openForm('Edit your plan');
-    expect(getStepperInput('Start from')).toHaveDisplayValue('5');
+
+    expect(screen.getByLabelText('Type a number: Start from')).toHaveDisplayValue('5');
+  });
+
+  test('a new start value previews the quotas of today and tomorrow', async () => {
+    await openForm('Edit your plan');
 
     await enterNumber('Start from', 15);
+
     expect(screen.getByLabelText('Today: 15')).toBeOnTheScreen();
     expect(screen.getByLabelText('Tomorrow: 14')).toBeOnTheScreen();
+  });
+
+  test('a saved start value is the quota on Today', async () => {
+    await openForm('Edit your plan');
+    await enterNumber('Start from', 15);
+
     await pressButton('Save');
     await openTab('Today');
 
@@ -65,7 +73,7 @@ describe('plan form', () => {
     expect((await services.readStoredState()).plans).toHaveLength(1);
   });
 
-  test('leaving with a change asks first', async () => {
+  test('leaving with a change opens the discard confirmation', async () => {
     await openForm('Edit your plan');
     await enterNumber('Weeks from today', 6);
 
@@ -77,7 +85,6 @@ describe('plan form', () => {
   test('a new plan from the card of an ended plan removes that card', async () => {
     await renderApp({ profile: { startDate: '2025-12-01', targetPerDay: 5 } });
     await pressButton('Start a new plan');
-    expect(screen.queryByText('Hold my goal')).not.toBeOnTheScreen();
 
     await pressButton('Start a new plan');
 
@@ -93,6 +100,13 @@ describe('plan form', () => {
 });
 
 describe('pause', () => {
+  test('an ended plan offers no pause', async () => {
+    await openForm('Edit your plan', { profile: { startDate: '2025-12-01', targetPerDay: 5 } });
+
+    expect(screen.getByRole('button', { name: 'Start a new plan' })).toBeOnTheScreen();
+    expect(screen.queryByText('Hold my goal')).not.toBeOnTheScreen();
+  });
+
   test('a pause of 7 days keeps the quota on Today a week later', async () => {
     const services = await openForm('Edit your plan');
     await pressButton('Hold for 7 days');
@@ -141,7 +155,7 @@ describe('baseline form', () => {
     expect(screen.getByLabelText('Started from: 25')).toBeOnTheScreen();
   });
 
-  test('an unchanged baseline offers nothing', async () => {
+  test('an unchanged baseline opens no re-plan offer', async () => {
     await openForm(/^Before Calando/);
 
     await pressButton('Save');

@@ -34,7 +34,7 @@ describe('rows', () => {
 });
 
 describe('theme', () => {
-  test('it applies at once', async () => {
+  test('applies at once', async () => {
     const services = await openProfile();
 
     await pressControl('radio', 'Dark');
@@ -42,7 +42,7 @@ describe('theme', () => {
     expect(services.device.appliedTheme).toBe('dark');
   });
 
-  test('it persists after a restart', async () => {
+  test('persists after a restart', async () => {
     const services = await openProfile();
     await pressControl('radio', 'Dark');
 
@@ -54,7 +54,7 @@ describe('theme', () => {
 });
 
 describe('About', () => {
-  test('it shows the health notice, the privacy statement and the version', async () => {
+  test('shows the health notice, the privacy statement and the version', async () => {
     await openProfile();
 
     await pressButton('About and health notice');
@@ -153,12 +153,17 @@ describe('triggers', () => {
     expect(screen.getByRole('button', { name: 'Archive Phone' })).toBeOnTheScreen();
   });
 
-  test('with 20 active triggers, none can be added or restored', async () => {
-    await openTriggers(Array.from({ length: 20 }, (_, index) => `Trigger ${index}`));
+  describe('at the limit of 20', () => {
+    beforeEach(() => openTriggers(Array.from({ length: 20 }, (_, index) => `Trigger ${index}`)));
 
-    await pressButton('Restore Phone');
+    test('none can be added', () => {
+      expect(screen.queryByRole('button', { name: 'Add a trigger' })).not.toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('Your own (20 of 20)')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Add a trigger' })).not.toBeOnTheScreen();
+    test('none can be restored', async () => {
+      await pressButton('Restore Phone');
+
+      expect(screen.getByText('Your own (20 of 20)')).toBeOnTheScreen();
+    });
   });
 });

@@ -14,7 +14,7 @@ test('a quota of 0 has its own wording', async () => {
   expect(screen.getByText('Today’s goal: a day without a cigarette')).toBeOnTheScreen();
 });
 
-test('the count starts again at midnight while the app is open', async () => {
+test('the count resets at midnight while the app is open', async () => {
   const cigarettes = [buildCigarette('2026-03-10T09:00+01:00')];
   await renderApp({ now: '2026-03-10T23:59:30+01:00', cigarettes });
 
@@ -85,7 +85,7 @@ describe('the card for unlogged days', () => {
     expect((await readEntries()).smokeFreeDays).toEqual(['2026-03-08', '2026-03-09']);
   });
 
-  test('returns after Undo', async () => {
+  test('is shown again after Undo', async () => {
     await openUnloggedDays();
     await pressButton('These were all smoke-free');
     await advanceTime(7000);
@@ -143,7 +143,7 @@ describe('the offer of a slower pace', () => {
     ),
   };
 
-  test('can keep tomorrow’s quota from falling', async () => {
+  test('starts a pause, which keeps tomorrow’s quota at today’s', async () => {
     await renderApp(overQuotaLog);
     expect(screen.getByLabelText('Tomorrow: 18')).toBeOnTheScreen();
 

@@ -35,7 +35,7 @@ function getCountField() {
   return screen.getByLabelText(`Type a number: ${COUNT_LABEL}`);
 }
 
-test('an unlogged day opens its backfill form, and then lists the count and triggers', async () => {
+test('a backfill from the detail of an unlogged day returns there with its count and triggers', async () => {
   await renderApp({ profile: { startDate: '2026-03-05' }, ...LOGGED_YESTERDAY });
   await openTab('Tracking');
   await pressButton('Saturday 7 March, Not logged');
@@ -57,18 +57,30 @@ test('0 records a smoke-free day, which saves 12.00', async () => {
   expect(screen.getByLabelText('Since you started: €24.00')).toBeOnTheScreen();
 });
 
-test('replacing a logged day asks with both counts, and can be undone', async () => {
-  await openBackfill(LOGGED_YESTERDAY);
+describe('replacing a logged day', () => {
+  beforeEach(async () => {
+    await openBackfill(LOGGED_YESTERDAY);
+    await saveCount(12);
+  });
 
-  await saveCount(12);
-  expect(screen.getByLabelText('Logged now: 7')).toBeOnTheScreen();
-  expect(screen.getByLabelText('New count: 12')).toBeOnTheScreen();
+  test('opens a confirmation with both counts', () => {
+    expect(screen.getByLabelText('Logged now: 7')).toBeOnTheScreen();
+    expect(screen.getByLabelText('New count: 12')).toBeOnTheScreen();
+  });
 
-  await pressButton('Replace');
-  expect(getButton(/^Yesterday, 12 cigarettes/)).toBeOnTheScreen();
+  test('lists the new count once it is confirmed', async () => {
+    await pressButton('Replace');
 
-  await pressButton('Undo');
-  expect(getButton(/^Yesterday, 7 cigarettes/)).toBeOnTheScreen();
+    expect(getButton(/^Yesterday, 12 cigarettes/)).toBeOnTheScreen();
+  });
+
+  test('is reverted by Undo', async () => {
+    await pressButton('Replace');
+
+    await pressButton('Undo');
+
+    expect(getButton(/^Yesterday, 7 cigarettes/)).toBeOnTheScreen();
+  });
 });
 
 test('cancelling the confirmation keeps the form and the log', async () => {
@@ -104,7 +116,7 @@ test.each(['101', '', '1,5'])('the count "%s" is an inline error', async (text) 
   expect(await readEntries()).toEqual(NO_ENTRIES);
 });
 
-test('leaving a changed count asks first', async () => {
+test('leaving a changed count opens the discard confirmation', async () => {
   await openBackfill();
   await enterNumber(COUNT_LABEL, 12);
 

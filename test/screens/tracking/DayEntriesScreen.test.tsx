@@ -37,19 +37,30 @@ test.each([
   [CIGARETTE_ROW, 'Smoked: 12 / 20'],
   [GROUP_ROW, 'Smoked: 1 / 20'],
   [CRAVING_ROW, 'Held on: 0'],
-])('deleting "%s" shows "%s", and Undo restores it', async (rowName, expectedMetric) => {
-  const { readEntries } = await openYesterday();
-  const initialEntries = await readEntries();
-
+])('deleting "%s" shows "%s"', async (rowName, expectedMetric) => {
+  await openYesterday();
   await pressButton(rowName);
+
   await pressButton('Delete');
+
   expect(queryButton(rowName)).not.toBeOnTheScreen();
   expect(screen.getByLabelText(expectedMetric)).toBeOnTheScreen();
-
-  await pressButton('Undo');
-  expect(queryButton(rowName)).toBeOnTheScreen();
-  expect(await readEntries()).toEqual(initialEntries);
 });
+
+test.each([CIGARETTE_ROW, GROUP_ROW, CRAVING_ROW])(
+  'Undo restores the deleted "%s"',
+  async (rowName) => {
+    const { readEntries } = await openYesterday();
+    const initialEntries = await readEntries();
+    await pressButton(rowName);
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+
+    expect(queryButton(rowName)).toBeOnTheScreen();
+    expect(await readEntries()).toEqual(initialEntries);
+  },
+);
 
 test('the Undo of a delete lasts 8 s', async () => {
   await openYesterday();
@@ -76,7 +87,7 @@ test('Undo still works after a tab change', async () => {
   expect(screen.getByRole('button', { name: /^Yesterday, 13 cigarettes/ })).toBeOnTheScreen();
 });
 
-test('a cigarette takes a new time and new triggers', async () => {
+test('Save stores the new time and triggers of a cigarette', async () => {
   await openYesterday();
   await pressButton(CIGARETTE_ROW);
 

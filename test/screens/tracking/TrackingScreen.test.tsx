@@ -38,10 +38,15 @@ async function openTracking(options = HISTORY) {
 }
 
 describe('without an entry', () => {
-  test('the first day shows the empty state, which leads to Today', async () => {
+  test('the first day shows the empty state, without a backfill button', async () => {
     await openTracking({});
+
     expect(screen.getByText('Log your first cigarette or craving to see trends')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Catch up a day' })).not.toBeOnTheScreen();
+  });
+
+  test('the button of the empty state opens Today', async () => {
+    await openTracking({});
 
     await pressButton('Go to Today');
 
@@ -68,7 +73,7 @@ test('the first day shows a total instead of an average', async () => {
   expect(screen.getByRole('heading', { name: 'Cigarettes 3 in all' })).toBeOnTheScreen();
 });
 
-test('savings start at zero in the range and skip gaps, beside the all-time total', async () => {
+test('savings start at zero in the range and skip gaps', async () => {
   await openTracking();
 
   expect(readChartDays(SAVINGS_CHART)).toEqual([
@@ -80,6 +85,11 @@ test('savings start at zero in the range and skip gaps, beside the all-time tota
     'Monday 9 March: €4.80 that day, €24.60 so far',
     'Tuesday 10 March: €7.80 that day, €32.40 so far',
   ]);
+});
+
+test('the all-time savings include the days before the range', async () => {
+  await openTracking();
+
   expect(screen.getByLabelText('Since you started: €38.40')).toBeOnTheScreen();
 });
 
@@ -138,7 +148,7 @@ describe('a chart', () => {
       fireEvent(chart, `responder${phase}`, { nativeEvent: { locationX: x, pageX: x, pageY: y } });
   }
 
-  test('shows a day’s values on a tap, and hides them on a second one', async () => {
+  test('toggles a day’s values on each tap', async () => {
     const fireTouch = await openChart();
     fireTouch('Grant', 50);
     fireTouch('Release', 50);
@@ -188,7 +198,7 @@ test('just after the Paris DST change, the chart has 7 distinct days', async () 
   ]);
 });
 
-test('the range and the all-time total follow the day after a night in the background', async () => {
+test('the range and the all-time total advance on a return to the foreground the next day', async () => {
   const services = await openTracking();
 
   await resumeAppAt(services, '2026-03-11T07:00+01:00');
