@@ -99,6 +99,8 @@ export const importer = {
     runningCount:
       'The column “{{value}}” goes 1, 2, 3, so it may number the cigarettes instead of counting them. If each row is one cigarette, remove that column. Otherwise, give one total per day.',
     tooManyRows: 'This file has more than 250,000 entries. Split it and import each part.',
+    unknownCountColumn:
+      'The column “{{value}}” may hold counts of cigarettes. If it does, name it “Cigarettes”. Otherwise, remove it.',
     unknownJson:
       'This JSON file does not come from SmokingYou or Smoking Tracker. If your app can export a CSV file, try that.',
     yesNoHabit:

@@ -61,11 +61,18 @@ export const profile = {
   },
   scope: {
     title: 'When does this apply?',
+    savedTitle: 'Since when has it been {{value}}?',
     fromToday: 'From today',
     fromStart: 'From the start',
     fromTodayHint: 'Past days keep their savings.',
     fromStartHint:
       'For a typo: what you changed replaces every earlier value, and past savings are recalculated.',
+  },
+  laterChanges: {
+    question: 'Is today really {{date}}?',
+    hint: 'If so, the changes that are dated later can apply from today. Your entries stay as they are.',
+    confirm: 'Yes, apply them today',
+    done: 'Your changes now apply from today',
   },
   history: { title: 'History', since: 'From {{date}}' },
   triggers: {

@@ -105,6 +105,8 @@ export const importer: typeof english = {
     runningCount:
       'La colonne « {{value}} » suit l’ordre 1, 2, 3 : elle numérote peut-être les cigarettes au lieu de les compter. Si chaque ligne est une cigarette, supprimez cette colonne. Sinon, indiquez un total par jour.',
     tooManyRows: 'Ce fichier dépasse 250 000 entrées. Scindez-le, puis importez chaque partie.',
+    unknownCountColumn:
+      'La colonne « {{value}} » contient peut-être des nombres de cigarettes. Si c’est le cas, nommez-la « Cigarettes ». Sinon, supprimez-la.',
     unknownJson:
       'Ce fichier JSON ne vient ni de SmokingYou ni de Smoking Tracker. Si votre application propose un export CSV, essayez-le.',
     yesNoHabit:

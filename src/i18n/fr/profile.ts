@@ -64,11 +64,18 @@ export const profile: typeof english = {
   },
   scope: {
     title: 'À partir de quand ?',
+    savedTitle: '{{value}} : depuis quand ?',
     fromToday: 'Dès aujourd’hui',
     fromStart: 'Depuis le début',
     fromTodayHint: 'Les jours passés gardent leurs économies.',
     fromStartHint:
       'Pour une erreur de saisie : ce que vous avez modifié remplace toutes les anciennes valeurs, et vos économies passées sont recalculées.',
+  },
+  laterChanges: {
+    question: 'Sommes-nous bien le {{date}} ?',
+    hint: 'Si oui, les modifications datées de plus tard peuvent s’appliquer dès aujourd’hui. Ce que vous avez noté reste intact.',
+    confirm: 'Oui, les appliquer',
+    done: 'Vos modifications s’appliquent dès aujourd’hui',
   },
   history: { title: 'Historique', since: 'À partir du {{date}}' },
   triggers: {
