@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { SqlDatabase } from '../../src/services/storage/SqlDatabase';
@@ -75,19 +75,23 @@ test('the state in memory returns to that of a new install', async () => {
   expect(store.getState()).toMatchObject(newState);
 });
 
-test('no logged value is left in the bytes of the database file', async () => {
+test('no logged value is left in the bytes of the database files', async () => {
   const directory = mkdtempSync(path.join(tmpdir(), 'calando-erase-'));
   const filePath = path.join(directory, 'calando.db');
   const database = new TestDatabase(filePath);
-  const listTextsInFile = () =>
-    STORED_TEXTS.filter((text) => readFileSync(filePath).includes(text));
+  const listTextsInFiles = () => {
+    const contents = [filePath, `${filePath}-wal`]
+      .filter(existsSync)
+      .map((file) => readFileSync(file));
+    return STORED_TEXTS.filter((text) => contents.some((bytes) => bytes.includes(text)));
+  };
   try {
     const { store } = await createFilledStore(database);
-    expect(listTextsInFile()).toEqual(STORED_TEXTS);
+    expect(listTextsInFiles()).toEqual(STORED_TEXTS);
 
     await eraseAllData(store);
 
-    expect(listTextsInFile()).toEqual([]);
+    expect(listTextsInFiles()).toEqual([]);
   } finally {
     database.close();
     rmSync(directory, { recursive: true });
