@@ -1,6 +1,6 @@
 /** Rules of Catch-up, which replaces the cigarettes of a past day with a count. */
 import { z } from 'zod/v3';
-import { addDays } from './calendar';
+import { addDays, clampDay } from './calendar';
 import type { DaySummary, SummaryContext } from './daySummary';
 import { createIntegerFieldSchema } from './fieldSchemas';
 import { DAILY_COUNT_RANGE } from './limits';
@@ -21,14 +21,6 @@ export const backfillFormSchema = z.object({ count: createIntegerFieldSchema(DAI
 export function getBackfillRange({ plans, todayKey }: BackfillContext): DayRange | null {
   const startDay = getFirstPlan(plans).startDate;
   return startDay < todayKey ? { startDay, endDay: addDays(todayKey, -1) } : null;
-}
-
-/** The day of `range` that is nearest to `dayKey`. */
-export function clampDay(dayKey: DayKey, { startDay, endDay }: DayRange): DayKey {
-  if (dayKey < startDay) {
-    return startDay;
-  }
-  return dayKey > endDay ? endDay : dayKey;
 }
 
 export function canBackfillDay(dayKey: DayKey, context: BackfillContext): boolean {

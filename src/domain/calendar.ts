@@ -55,6 +55,14 @@ export function getSingleDayRange(dayKey: DayKey): DayRange {
   return { startDay: dayKey, endDay: dayKey };
 }
 
+/** The day of `range` that is nearest to `dayKey`. */
+export function clampDay(dayKey: DayKey, { startDay, endDay }: DayRange): DayKey {
+  if (dayKey < startDay) {
+    return startDay;
+  }
+  return dayKey > endDay ? endDay : dayKey;
+}
+
 /** From the earliest of `dayKeys` to the latest; null when it is empty. */
 export function getCoveringRange(dayKeys: DayKey[]): DayRange | null {
   const sortedDays = [...new Set(dayKeys)].sort();

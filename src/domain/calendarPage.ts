@@ -1,7 +1,6 @@
 /** One month of the quota calendar. A month is identified by its first day. */
 import { daysInWeek } from 'date-fns/constants';
-import { clampDay } from './backfill';
-import { addDays, getUtcDayKey, getUtcMidnight } from './calendar';
+import { addDays, clampDay, getUtcDayKey, getUtcMidnight } from './calendar';
 import {
   isOverQuota,
   summarizeDays,

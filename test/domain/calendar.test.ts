@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  clampDay,
   countDaysBetween,
   getDayKey,
   getMinuteOfDay,
@@ -69,6 +70,14 @@ test('a difference of days ignores the hour that DST removes', () => {
 test('listDays includes a leap day and both bounds', () => {
   const days = listDays({ startDay: '2028-02-28', endDay: '2028-03-01' });
   expect(days).toEqual(['2028-02-28', '2028-02-29', '2028-03-01']);
+});
+
+test.each([
+  ['2026-02-28', '2026-03-01'],
+  ['2026-03-05', '2026-03-05'],
+  ['2026-03-10', '2026-03-09'],
+])('%s is clamped to %s', (dayKey, expectedDay) => {
+  expect(clampDay(dayKey, { startDay: '2026-03-01', endDay: '2026-03-09' })).toBe(expectedDay);
 });
 
 test.each(['2026-02-30', '2026-3-1', '2026-03', 'today', ''])('"%s" is not a day key', (text) => {
