@@ -8,6 +8,7 @@ import {
   type DaySummary,
   type SummaryContext,
 } from './daySummary';
+import { countDaysWithinQuota, listCompletedDays } from './dayTotals';
 import type { DayKey, DayRange } from './model';
 import { getIndexInWeek } from './weekdays';
 
@@ -25,7 +26,7 @@ export interface CalendarPage {
   monthRange: DayRange;
   /** Rows of seven cells. A cell outside the month is null. */
   weeks: (CalendarDay | null)[][];
-  /** Smoke-free days count as within quota. */
+  /** As in Tracking, only a completed day is within or over its quota. */
   totals: Record<'withinQuota' | 'overQuota' | 'unlogged', number>;
 }
 
@@ -83,8 +84,6 @@ export function buildCalendarPage(
   }));
   const leadingCount = getIndexInWeek(pageRange.startDay, firstWeekday);
   const weekCount = Math.ceil((leadingCount + days.length) / daysInWeek);
-  const countDays = (...statuses: CalendarStatus[]) =>
-    days.filter(({ status }) => statuses.includes(status)).length;
   return {
     monthStart: pageRange.startDay,
     monthRange,
@@ -95,9 +94,9 @@ export function buildCalendarPage(
       ),
     ),
     totals: {
-      withinQuota: countDays('withinQuota', 'smokeFree'),
-      overQuota: countDays('overQuota'),
-      unlogged: countDays('unlogged'),
+      withinQuota: countDaysWithinQuota(days),
+      overQuota: listCompletedDays(days).filter(isOverQuota).length,
+      unlogged: days.filter(({ status }) => status === 'unlogged').length,
     },
   };
 }

@@ -37,7 +37,22 @@ test('gives each day its status', () => {
     'today',
     'inactive',
   ]);
-  expect(page.totals).toEqual({ withinQuota: 3, overQuota: 1, unlogged: 2 });
+});
+
+test('totals the days by status, with a smoke-free day as within quota', () => {
+  const { totals } = buildMarch([
+    buildCounts('2026-03-05', 21),
+    buildCounts('2026-03-06', 0, { hasSmokeFreeRow: true }),
+    buildCounts('2026-03-07', 5),
+  ]);
+
+  expect(totals).toEqual({ withinQuota: 2, overQuota: 1, unlogged: 3 });
+});
+
+test.each([5, 25])('an onboarding day with %i cigarettes is in no total', (smokedCount) => {
+  const { totals } = buildMarch([buildCounts('2026-03-04', smokedCount)]);
+
+  expect(totals).toEqual({ withinQuota: 0, overQuota: 0, unlogged: 5 });
 });
 
 test('without data, only the days from the plan start through yesterday are unlogged', () => {
