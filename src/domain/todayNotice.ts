@@ -17,10 +17,16 @@ interface NoticeContext extends QuotaHistory {
   todayKey: DayKey;
 }
 
+/** Empty, which sorts before every day, without a dismissal or for one made with the clock ahead. */
+function resolveDismissedDay(storedDay: DayKey | null, todayKey: DayKey): string {
+  return storedDay !== null && storedDay <= todayKey ? storedDay : '';
+}
+
 /** The unlogged days of `days` since onboarding that the user has not dismissed. */
-function listUnloggedDays(days: DaySummary[], { plans, settings }: NoticeContext): DayKey[] {
+function listUnloggedDays(days: DaySummary[], context: NoticeContext): DayKey[] {
+  const { plans, settings, todayKey } = context;
   const onboardingDay = getFirstPlan(plans).startDate;
-  const dismissedDay = settings.unloggedDismissedDay ?? '';
+  const dismissedDay = resolveDismissedDay(settings.unloggedDismissedDay, todayKey);
   return days
     .filter(({ isLogged, dayKey }) => !isLogged && dayKey >= onboardingDay && dayKey > dismissedDay)
     .map(({ dayKey }) => dayKey);
@@ -41,7 +47,7 @@ function shouldOfferSlowerPace(days: DaySummary[], context: NoticeContext): bool
     overQuotaDays.length === OVER_QUOTA_DAY_COUNT &&
     plan.startDate <= startDay &&
     canStartPause(context, todayKey) &&
-    (settings.paceOfferDismissedDay ?? '') <= plan.startDate &&
+    resolveDismissedDay(settings.paceOfferDismissedDay, todayKey) <= plan.startDate &&
     pauses.every((pause) => addDays(pause.startDay, pause.dayCount) <= startDay)
   );
 }

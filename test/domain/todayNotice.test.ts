@@ -39,6 +39,11 @@ describe('unlogged days', () => {
     const notice = getNotice([null, 10, null], {}, { unloggedDismissedDay: '2026-03-01' });
     expect(notice).toEqual({ kind: 'unloggedDays', dayKeys: ['2026-03-03'] });
   });
+
+  test('are not hidden by a dismissal made while the clock was ahead', () => {
+    const notice = getNotice([10, null], {}, { unloggedDismissedDay: '2031-03-01' });
+    expect(notice).toEqual({ kind: 'unloggedDays', dayKeys: ['2026-03-02'] });
+  });
 });
 
 describe('a slower pace', () => {
@@ -61,6 +66,11 @@ describe('a slower pace', () => {
   test('is not offered again for the same plan', () => {
     const counts = [10, 25, 25, 25, 10, 25, 25, 25];
     expect(getNotice(counts, {}, { paceOfferDismissedDay: '2026-03-05' })).toBeNull();
+  });
+
+  test('is not hidden by a dismissal made while the clock was ahead', () => {
+    const notice = getNotice([10, 25, 25, 25], {}, { paceOfferDismissedDay: '2031-03-01' });
+    expect(notice).toEqual({ kind: 'slowerPace' });
   });
 
   test('is offered for the plan that followed the previous offer', () => {
