@@ -14,6 +14,7 @@ type HistoryFileErrorCode =
   | 'outcomeColumn'
   | 'runningCount'
   | 'tooManyRows'
+  | 'unknownCountColumn'
   | 'unknownJson'
   | 'yesNoHabit';
 

@@ -1,6 +1,5 @@
 /** Refuses a count column whose numbers could mean two things, or add up to too many entries. */
 import { MAX_CIGARETTES_PER_DAY } from '../limits';
-import { Tally } from '../Tally';
 import { HistoryFileError } from './HistoryFileError';
 import { assertRowLimit, type CigaretteRecord, type HistoryRecord } from './historyRows';
 
@@ -17,24 +16,23 @@ function assertOneTotalPerDay(totals: CigaretteRecord[]): void {
   }
 }
 
-/** True when the counts are 1, 2, 3… within each group of records. */
-function isNumbering(records: CigaretteRecord[], getGroup: (record: CigaretteRecord) => string) {
-  const recordCountByGroup = new Tally<string>();
-  return records.every((record) => {
-    recordCountByGroup.addCount(getGroup(record));
-    return record.count === recordCountByGroup.getCount(getGroup(record));
+/** True when most records have the count of the previous record of their day, plus one. */
+function isNumberedByDay(records: CigaretteRecord[]): boolean {
+  const steps = records.flatMap(({ dayKey, count }, index) => {
+    const previous = records[index - 1];
+    return previous?.dayKey === dayKey ? [count - previous.count] : [];
   });
+  return steps.filter((step) => step === 1).length > steps.length / 2;
 }
 
 /** Beside a time, 1, 2, 3 could number the cigarettes instead of counting them. */
 function assertNoRunningCount(timedRecords: CigaretteRecord[], countHeader: string): void {
   const records = [...timedRecords].sort(
-    (left, right) => (left.timestamp ?? 0) - (right.timestamp ?? 0),
+    (left, right) => (left.timestamp ?? 0) - (right.timestamp ?? 0) || left.count - right.count,
   );
-  const isRunningCount =
-    records.some(({ count }) => count > 1) &&
-    (isNumbering(records, ({ dayKey }) => dayKey) || isNumbering(records, () => 'file'));
-  if (isRunningCount) {
+  const isNumberedByFile =
+    records.length > 1 && records.every(({ count }, index) => count === index + 1);
+  if (isNumberedByFile || isNumberedByDay(records)) {
     throw new HistoryFileError('runningCount', { value: countHeader });
   }
 }

@@ -9,7 +9,7 @@ const HEADER_PATTERNS = {
     /^(datetime|timestamp|horodatage|horodateur|(smoked|created) ?at|when|quand)$/,
     /^(days?|jours?|journee)$/,
   ],
-  time: [/^(time|time of day|time smoked|hours?|heures?|horaire)$/],
+  time: [/^(time|time of day|time smoked|hours?|heures?|horaire)( \d+)?$/],
   count: [
     /^((nombre|nbre|nb|number|num|no|total|daily) (de |of )?)?(cigarettes?|cigs?|clopes?|smokes)( ?(fumees?|smoked|count|per|par|a|day|jour))*$/,
     /^(count|daily count|quantity|qty|smoked|nombre|nbre|nb|quantite|qte|fumees?|consommation)$/,
@@ -19,7 +19,10 @@ const HEADER_PATTERNS = {
   meridiem: [/^(am ?pm|meridiem)$/],
   utcOffset: [/^(time ?zone|utc offset|fuseau( horaire)?)$/],
   duration: [/^(duration|duree)$/],
-  outcome: [/^(is ?)?(resisted|resiste|outcome|held on|tenu bon)$/],
+  outcome: [
+    /^(is ?)?(resisted|resiste|outcome|resultat|held on|tenu bon|gave in|craque)$/,
+    /^did (i|you) (smoke|resist)$/,
+  ],
 };
 const TRIGGER_PATTERN = /^(triggers?|declencheurs?|reasons?|raisons?|causes?|motifs?)( \d+)?$/;
 

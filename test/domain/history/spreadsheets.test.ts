@@ -82,9 +82,40 @@ describe('a sheet with one row per cigarette', () => {
     expect(parseText(text).unusedHeaders).toEqual(['Sticks']);
   });
 
+  test.each([
+    ['numbers that are not about cigarettes', 'Urge level', '7'],
+    ['words about cigarettes', 'Cigarette brand', 'Blue'],
+  ])('an unused column of %s is no count', (_, header, cell) => {
+    const text = `Date,Time,${header}\n2025-05-12,8:00,${cell}`;
+    expect(getDailyCounts(text)).toEqual({ '2025-05-12': 1 });
+  });
+
   test('one cell can list several triggers', () => {
     const { cigarettes } = planText('Date;Heure;Raison\n2025-05-12;8h;cafe, ENNUI').added;
     expect(cigarettes[0]?.triggerIds).toEqual(['coffee', 'boredom']);
+  });
+});
+
+describe('a column that numbers the cigarettes', () => {
+  const createText = (rows: string[]) =>
+    ['Date,Time,Cigarette', ...rows.map((row) => `2025-05-${row}`)].join('\n');
+
+  test.each([
+    ['within each day', ['12,8:00,1', '12,9:00,2', '13,8:00,1']],
+    ['across days', ['12,8:00,1', '13,8:00,2', '14,8:00,3']],
+    ['from an earlier file', ['12,8:00,41', '12,9:00,42', '13,8:00,43']],
+    ['with a missing row', ['12,8:00,1', '12,9:00,2', '12,10:00,3', '12,14:00,5']],
+    ['past midnight', ['12,8:00,1', '12,9:00,2', '12,22:00,3', '12,0:30,4']],
+    ['latest first, with equal times', ['12,9:00,3', '12,9:00,2', '12,8:00,1']],
+  ])('is refused when it runs %s', (_, rows) => {
+    expect(getRefusal(createText(rows))).toEqual({ code: 'runningCount', value: 'Cigarette' });
+  });
+
+  test.each([
+    ['counts that vary', ['12,8:00,1', '12,9:00,2', '12,10:00,1'], { '2025-05-12': 4 }],
+    ['one total a day', ['12,22:00,11', '13,22:00,12'], { '2025-05-12': 11, '2025-05-13': 12 }],
+  ])('is not inferred from %s', (_, rows, expectedCounts) => {
+    expect(getDailyCounts(createText(rows))).toEqual(expectedCounts);
   });
 });
 
@@ -106,9 +137,29 @@ describe('refusals', () => {
       { code: 'duplicateDay', rowNumber: 4, value: '2025-05-12' },
     ],
     [
-      'numbered cigarettes',
-      'Date,Time,Cigarette\n2025-05-12,8:00,1\n2025-05-12,9:00,2\n2025-05-13,8:00,1',
-      { code: 'runningCount', value: 'Cigarette' },
+      'one time column per cigarette',
+      'Date,Time 1,Time 2\n2025-05-12,8:00,9:30',
+      { code: 'ambiguousColumns', value: 'Time 1', otherValue: 'Time 2' },
+    ],
+    [
+      'counts under a question',
+      'Timestamp,How many cigarettes today?\n2025-05-12 21:30,12',
+      { code: 'unknownCountColumn', value: 'How many cigarettes today?' },
+    ],
+    [
+      'counts under a French question, beside a type column',
+      'Date;Heure;Type;Combien ?\n2025-05-12;8h;Cigarette;3',
+      { code: 'unknownCountColumn', value: 'Combien ?' },
+    ],
+    [
+      'a yes or no question on smoking',
+      'Date,Time,Did I smoke?\n2025-05-12,8:00,no',
+      { code: 'outcomeColumn', value: 'Did I smoke?' },
+    ],
+    [
+      'counts of another product',
+      'Date,Type,Count\n2025-05-12,Cigarettes,3\n2025-05-13,Vape,20',
+      { code: 'outcomeColumn', value: 'Type' },
     ],
     [
       'rows that may be resisted cravings',

@@ -1,6 +1,7 @@
 /** Calando's own CSV export, in either language. */
 import { CSV_ENTRY_TYPES, CSV_VOCABULARY, unescapeFormula, type CsvEntryType } from '../calandoCsv';
 import { foldWords, memoizeByText, parseCount } from '../cellText';
+import { assertNoUnknownCountColumn } from '../columnChecks';
 import { findColumnIndex, listTriggerIndexes, listUnusedHeaders } from '../csvColumns';
 import { getCell, type CsvRow, type CsvTable } from '../csvTable';
 import { createCigaretteContent, type SourceFile, type SourceRow } from '../historyRows';
@@ -15,13 +16,15 @@ function findEntryType(text: string): CsvEntryType | undefined {
 }
 
 /** Null when `table` is in another format. */
-export function parseCalandoCsv({ headers, rows }: CsvTable): SourceFile | null {
+export function parseCalandoCsv(table: CsvTable): SourceFile | null {
+  const { headers, rows } = table;
   const typeIndex = findColumnIndex(headers, 'type');
   const findMemoizedType = memoizeByText(findEntryType);
   const hasEntryType = rows.some((row) => findMemoizedType(getCell(row, typeIndex)));
   if (!hasEntryType || FOREIGN_ROLES.some((role) => findColumnIndex(headers, role) !== undefined)) {
     return null;
   }
+  assertNoUnknownCountColumn(table);
   const dateIndex = findColumnIndex(headers, 'date');
   const timeIndex = findColumnIndex(headers, 'time');
   const offsetIndex = findColumnIndex(headers, 'utcOffset');

@@ -1,24 +1,12 @@
 /** A spreadsheet that the user keeps: one row per day with a count, or one row per cigarette. */
 import { parseCount } from '../cellText';
+import { assertNoUnknownCountColumn, assertOnlyCigarettes } from '../columnChecks';
 import { findColumnIndex, listTriggerIndexes, listUnusedHeaders } from '../csvColumns';
 import { getCell, type CsvRow, type CsvTable } from '../csvTable';
-import { HistoryFileError } from '../HistoryFileError';
 import { createCigaretteContent, type SourceFile, type SourceRow } from '../historyRows';
 
 const SUMMARY_PATTERN = /^((grand |sub|sous-)?tota(l|ux)|sum|somme|average|moyenne)/i;
 const TRIGGER_SEPARATOR_PATTERN = /[,;|]/;
-const CRAVING_TYPE_PATTERN = /craving|urge|envie|r[eé]sist|held on|tenu bon/i;
-
-/** Beside counts, a `Resisted` column is a second count and not the outcome of its row. */
-function assertOnlyCigarettes({ headers, rows }: CsvTable, hasCounts: boolean): void {
-  const typeIndex = findColumnIndex(headers, 'type');
-  const hasCravingRows = rows.some((row) => CRAVING_TYPE_PATTERN.test(getCell(row, typeIndex)));
-  const outcomeIndex = hasCounts ? undefined : findColumnIndex(headers, 'outcome');
-  const columnIndex = hasCravingRows ? typeIndex : outcomeIndex;
-  if (columnIndex !== undefined) {
-    throw new HistoryFileError('outcomeColumn', { value: headers[columnIndex] });
-  }
-}
 
 /** An unquoted decimal comma, as in `2026-03-01,2,5`, pushes a cell past the last column. */
 function hasSplitNumber(row: CsvRow, headers: string[], countIndex: number | undefined): boolean {
@@ -35,7 +23,8 @@ function hasExtraTime(row: CsvRow, headers: string[], timeIndex: number | undefi
   );
 }
 
-export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
+export function parseSpreadsheetCsv(table: CsvTable): SourceFile {
+  const { headers, rows } = table;
   const dateIndex = findColumnIndex(headers, 'date');
   const timeIndex = findColumnIndex(headers, 'time');
   const countIndex = findColumnIndex(headers, 'count');
@@ -44,7 +33,8 @@ export function parseSpreadsheetCsv({ headers, rows }: CsvTable): SourceFile {
     findColumnIndex(headers, 'meridiem'),
     findColumnIndex(headers, 'utcOffset'),
   ];
-  assertOnlyCigarettes({ headers, rows }, countIndex !== undefined);
+  assertOnlyCigarettes(table);
+  assertNoUnknownCountColumn(table);
 
   /** The cell, followed by the AM/PM and time zone cells of its row when it has a time. */
   function getCellWithSuffixes(row: CsvRow, index: number | undefined): string {
