@@ -44,29 +44,52 @@ export function listChangedPeriods(
   );
 }
 
-/** The periods after an edit. A field that the user did not edit keeps its history. */
+/** The latest change of the fields that `values` has; null when they have never changed. */
+export function findLatestChange(periods: SavingsPeriod[], values: SavingsValues) {
+  const formFields = SAVINGS_FIELDS.filter((field) => values[field] !== undefined);
+  const [period, previousPeriod] = listChangedPeriods(periods, formFields).reverse();
+  return period && previousPeriod
+    ? { period, fields: formFields.filter((field) => period[field] !== previousPeriod[field]) }
+    : null;
+}
+
+/** `period` replaces the periods that start on or after its `startDay`. */
+export function appendPeriod(periods: SavingsPeriod[], period: SavingsPeriod): SavingsPeriod[] {
+  const earlierPeriods = periods.filter(({ startDay }) => startDay < period.startDay);
+  return listChangedPeriods([...earlierPeriods, period], SAVINGS_FIELDS);
+}
+
+function pickValues(values: SavingsValues, fields: SavingsField[]): SavingsValues {
+  return Object.fromEntries(fields.map((field) => [field, values[field]]));
+}
+
+/** Without an edited field it corrects the latest change, which may have had the wrong scope. */
+function correctPeriods(periods: SavingsPeriod[], values: SavingsValues): SavingsPeriod[] {
+  const editedFields = listEditedFields(periods, values);
+  const fields = editedFields.length > 0 ? editedFields : findLatestChange(periods, values)?.fields;
+  const corrections = pickValues(values, fields ?? []);
+  const correctedPeriods = periods.map((period) => ({ ...period, ...corrections }));
+  return listChangedPeriods(correctedPeriods, SAVINGS_FIELDS);
+}
+
+/** The periods after an edit. A field that the edit does not change keeps its history. */
 export function applySavingsEdit(
   periods: SavingsPeriod[],
   edit: SavingsEdit,
   todayKey: DayKey,
 ): SavingsPeriod[] {
+  if (edit.scope === 'fromStart') {
+    return correctPeriods(periods, edit);
+  }
   const editedFields = listEditedFields(periods, edit);
   if (editedFields.length === 0) {
     return periods;
-  }
-  const changes: SavingsValues = Object.fromEntries(
-    editedFields.map((field) => [field, edit[field]]),
-  );
-  if (edit.scope === 'fromStart') {
-    const correctedPeriods = periods.map((period) => ({ ...period, ...changes }));
-    return listChangedPeriods(correctedPeriods, SAVINGS_FIELDS);
   }
   const latestPeriod = getLatestSavingsPeriod(periods);
   if (todayKey < latestPeriod.startDay) {
     const message = `todayKey ${todayKey} is before the latest startDay ${latestPeriod.startDay}`;
     throw new RuleError('clockSetBack', message);
   }
-  const pastPeriods = periods.filter(({ startDay }) => startDay < todayKey);
-  const newPeriod = { ...latestPeriod, ...changes, startDay: todayKey };
-  return listChangedPeriods([...pastPeriods, newPeriod], SAVINGS_FIELDS);
+  const changes = pickValues(edit, editedFields);
+  return appendPeriod(periods, { ...latestPeriod, ...changes, startDay: todayKey });
 }

@@ -67,10 +67,40 @@ test('periods that a correction makes equal are merged', () => {
   ).toEqual([{ ...march, packPriceCents: 1700 }]);
 });
 
-test.each(['fromToday', 'fromStart'] as const)('unchanged values change nothing %s', (scope) => {
-  expect(
-    applySavingsEdit([march, april], { packSize: 20, packPriceCents: 1800, scope }, '2026-05-01'),
-  ).toEqual([march, april]);
+describe('with unchanged values', () => {
+  const may = { ...april, startDay: '2026-05-01', packSize: 25 };
+  const pack = { packSize: 25, packPriceCents: 1800 };
+
+  test('an edit from today changes nothing', () => {
+    expect(
+      applySavingsEdit([march, april, may], { ...pack, scope: 'fromToday' }, '2026-05-02'),
+    ).toEqual([march, april, may]);
+  });
+
+  test('an edit from the start corrects the latest change and keeps the earlier ones', () => {
+    expect(
+      applySavingsEdit([march, april, may], { ...pack, scope: 'fromStart' }, '2026-05-02'),
+    ).toEqual([
+      { ...march, packSize: 25 },
+      { ...april, packSize: 25 },
+    ]);
+  });
+
+  test('an edit from the start skips a later change of another form', () => {
+    const june = { ...april, startDay: '2026-06-01', baselinePerDay: 30 };
+    const edit = { packSize: 20, packPriceCents: 1800, scope: 'fromStart' } as const;
+
+    expect(applySavingsEdit([march, april, june], edit, '2026-06-02')).toEqual([
+      { ...march, packPriceCents: 1800 },
+      june,
+    ]);
+  });
+
+  test('an edit from the start changes nothing when its fields never changed', () => {
+    expect(
+      applySavingsEdit([march, april], { baselinePerDay: 20, scope: 'fromStart' }, '2026-05-02'),
+    ).toEqual([march, april]);
+  });
 });
 
 test('an edit from a day before the latest period is refused', () => {

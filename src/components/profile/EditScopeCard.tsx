@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import type { SavingsPeriod } from '../../domain/model';
 import {
   EDIT_SCOPES,
+  findLatestChange,
   listEditedFields,
   type EditScope,
   type SavingsEdit,
 } from '../../domain/savingsForms';
 import { useAppState } from '../../hooks/useAppStore';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { LabeledSegments } from '../common/LabeledSegments';
 import { SurfaceCard } from '../common/SurfaceCard';
@@ -13,22 +16,37 @@ import { SurfaceCard } from '../common/SurfaceCard';
 interface EditScopeCardProps {
   /** Undefined while the form is invalid. */
   edit: SavingsEdit | undefined;
+  formatValue: (period: SavingsPeriod) => string;
   onChange: (scope: EditScope) => void;
 }
 
-/** Asks from when an edit applies, once a value with a history has been edited. */
-export function EditScopeCard({ edit, onChange }: EditScopeCardProps) {
+/** Asks from when an edit applies or, without an edit, from when the latest saved change does. */
+export function EditScopeCard({ edit, formatValue, onChange }: EditScopeCardProps) {
   const { t } = useTranslation();
+  const { formatDayAndMonth } = useFormatters();
   const periods = useAppState(({ savingsPeriods }) => savingsPeriods);
-  if (!edit || listEditedFields(periods, edit).length === 0) {
+  if (!edit) {
     return null;
   }
+  const isEdited = listEditedFields(periods, edit).length > 0;
+  const savedPeriod = isEdited ? undefined : findLatestChange(periods, edit)?.period;
+  if (!isEdited && !savedPeriod) {
+    return null;
+  }
+  const getScopeLabel = (scope: EditScope) =>
+    savedPeriod && scope === 'fromToday'
+      ? t('profile.history.since', { date: formatDayAndMonth(savedPeriod.startDay) })
+      : t(`profile.scope.${scope}`);
   return (
     <SurfaceCard>
       <LabeledSegments
-        label={t('profile.scope.title')}
+        label={
+          savedPeriod
+            ? t('profile.scope.savedTitle', { value: formatValue(savedPeriod) })
+            : t('profile.scope.title')
+        }
         values={EDIT_SCOPES}
-        getValueLabel={(scope) => t(`profile.scope.${scope}`)}
+        getValueLabel={getScopeLabel}
         value={edit.scope}
         onChange={onChange}
       />

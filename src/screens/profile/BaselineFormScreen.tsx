@@ -65,6 +65,7 @@ export function BaselineFormScreen({ navigation }: RootScreenProps<'BaselineForm
         {(field) => (
           <EditScopeCard
             edit={baselineEditSchema.safeParse(values).data}
+            formatValue={formatBaseline}
             onChange={field.handleChange}
           />
         )}

@@ -57,6 +57,7 @@ export function PackFormScreen() {
         {(field) => (
           <EditScopeCard
             edit={packEditSchema.safeParse(values).data}
+            formatValue={formatPack}
             onChange={field.handleChange}
           />
         )}

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import {
+  enterNumber,
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
+
+async function openProfile(startDate: string) {
+  const services = await renderApp({ profile: { startDate } });
+  await openTab(/^Profil/);
+  return services;
+}
+
+describe('a value that was saved from today', () => {
+  test('a price can be saved again from the start', async () => {
+    const services = await openProfile('2026-01-27');
+    await pressButton(/^Pack/);
+    await enterText('Pack price', '13,5');
+    await pressButton('Save');
+    await pressButton(/^Pack/);
+    expect(screen.getByLabelText('Since when has it been €13.50 for 20?')).toBeOnTheScreen();
+
+    await pressControl('radio', 'From the start');
+    await pressButton('Save');
+
+    expect((await services.readStoredState()).savingsPeriods).toMatchObject([
+      { startDay: '2026-01-27', packPriceCents: 1350 },
+    ]);
+  });
+
+  test('a baseline can be saved again from the start', async () => {
+    const services = await openProfile('2026-01-27');
+    await pressButton(/^Before Calando/);
+    await enterNumber('How many did you smoke a day?', 25);
+    await pressButton('Save');
+    await pressButton('Keep my plan');
+    await pressButton(/^Before Calando/);
+
+    await pressControl('radio', 'From the start');
+    await pressButton('Save');
+
+    expect((await services.readStoredState()).savingsPeriods).toMatchObject([
+      { startDay: '2026-01-27', baselinePerDay: 25 },
+    ]);
+  });
+});
