@@ -2,16 +2,17 @@
 import type { DayKey, PlanPause } from '../domain/model';
 import { planFormSchema, shouldReplan, type PlanFormValues } from '../domain/planForm';
 import {
-  canStartPause,
-  findRunningPause,
+  appendPlan,
   isBeforeLatestChange,
-  truncatePause,
-  type PauseDayCount,
-} from '../domain/planPause';
-import { getActivePlan, type QuotaHistory } from '../domain/quota';
+  moveLaterChanges,
+  truncatePauses,
+} from '../domain/planHistory';
+import { canStartPause, type PauseDayCount } from '../domain/planPause';
+import type { QuotaHistory } from '../domain/quota';
 import { RuleError } from '../domain/RuleError';
+import { replacePlanHistory } from '../services/storage/replacePlanHistory';
 import type { SqlDatabase } from '../services/storage/SqlDatabase';
-import { deleteRows, insertRows, updateRows } from '../services/storage/statements';
+import { insertRows } from '../services/storage/statements';
 import { selectStoredState } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
@@ -20,16 +21,6 @@ function assertNoLaterChange(history: QuotaHistory, todayKey: DayKey): void {
   if (isBeforeLatestChange(history, todayKey)) {
     throw new RuleError('clockSetBack', `A plan or a pause starts after todayKey ${todayKey}`);
   }
-}
-
-async function truncateRunningPause(database: SqlDatabase, pauses: PlanPause[], todayKey: DayKey) {
-  const pause = findRunningPause(pauses, todayKey);
-  if (!pause) {
-    return;
-  }
-  const elapsedPause = truncatePause(pause, todayKey);
-  await deleteRows(database, 'planPauses', 'startDay', [pause.startDay]);
-  await insertRows(database, 'planPauses', elapsedPause ? [elapsedPause] : []);
 }
 
 /** Resolves to true when a new plan starts today, and to false when `values` change nothing. */
@@ -42,17 +33,8 @@ export function savePlan(store: AppStore, values: PlanFormValues): Promise<boole
       return false;
     }
     assertNoLaterChange(history, todayKey);
-    await truncateRunningPause(database, history.pauses, todayKey);
-
-    const { id, startDate } = getActivePlan(history.plans, todayKey);
-    if (startDate === todayKey) {
-      await deleteRows(database, 'plans', 'id', [id]);
-    } else {
-      await updateRows(database, 'plans', { supersededAt: todayKey }, { id });
-    }
-    await insertRows(database, 'plans', [
-      { ...parameters, id: generateId(), startDate: todayKey, isTargetKept: false },
-    ]);
+    const plan = { ...parameters, id: generateId(), startDate: todayKey };
+    await replacePlanHistory(database, { ...history, ...appendPlan(history, plan) });
     return true;
   });
 }
@@ -75,6 +57,21 @@ export function endPause(store: AppStore): Promise<void> {
   return commitTransaction(store, async (database) => {
     const history = await selectStoredState(database);
     assertNoLaterChange(history, todayKey);
-    await truncateRunningPause(database, history.pauses, todayKey);
+    await replacePlanHistory(database, {
+      ...history,
+      pauses: truncatePauses(history.pauses, todayKey),
+    });
   });
+}
+
+/** Call once the user has confirmed the date. Returns the function that undoes the move. */
+export async function moveLaterChangesToToday(store: AppStore): Promise<() => Promise<void>> {
+  const { todayKey } = store.getState();
+  const previousHistory = await commitTransaction(store, async (database) => {
+    const history = await selectStoredState(database);
+    await replacePlanHistory(database, moveLaterChanges(history, todayKey));
+    return history;
+  });
+  return () =>
+    commitTransaction(store, (database) => replacePlanHistory(database, previousHistory));
 }

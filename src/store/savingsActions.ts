@@ -8,17 +8,17 @@ import {
   type PackEditValues,
   type SavingsEdit,
 } from '../domain/savingsForms';
+import { replacePlanHistory } from '../services/storage/replacePlanHistory';
 import type { SqlDatabase } from '../services/storage/SqlDatabase';
-import { deleteRows, insertRows, updateRows } from '../services/storage/statements';
+import { updateRows } from '../services/storage/statements';
 import { selectStoredState } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
 
 async function writeSavingsEdit(database: SqlDatabase, edit: SavingsEdit, todayKey: DayKey) {
-  const { savingsPeriods } = await selectStoredState(database);
-  const startDays = savingsPeriods.map(({ startDay }) => startDay);
-  await deleteRows(database, 'savingsPeriods', 'startDay', startDays);
-  await insertRows(database, 'savingsPeriods', applySavingsEdit(savingsPeriods, edit, todayKey));
+  const history = await selectStoredState(database);
+  const savingsPeriods = applySavingsEdit(history.savingsPeriods, edit, todayKey);
+  await replacePlanHistory(database, { ...history, savingsPeriods });
 }
 
 export function saveBaseline(store: AppStore, values: BaselineEditValues): Promise<void> {

@@ -16,10 +16,7 @@ export class ReferenceModel {
   prices: { startDay: string; cents: number }[];
   private dayFormat: Intl.DateTimeFormat;
 
-  constructor(
-    readonly onboardingDay: string,
-    timeZone: string,
-  ) {
+  constructor(onboardingDay: string, timeZone: string) {
     this.plans = [{ startDay: onboardingDay, baseline: 20, target: 0, lengthDays: 56 }];
     this.prices = [{ startDay: onboardingDay, cents: 1200 }];
     this.dayFormat = new Intl.DateTimeFormat('sv-SE', { timeZone });

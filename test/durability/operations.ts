@@ -5,7 +5,7 @@ import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { backfillDay, deleteDayEntry } from '../../src/store/historyActions';
 import { launchApp, syncWithDevice } from '../../src/store/lifecycleActions';
 import { backdateCigarette, logCigarette, updateCigarette } from '../../src/store/loggingActions';
-import { savePlan } from '../../src/store/planActions';
+import { moveLaterChangesToToday, savePlan } from '../../src/store/planActions';
 import { savePack } from '../../src/store/savingsActions';
 import { loadDayEntries } from '../../src/store/trackingQueries';
 import type { TestServices } from '../support/createTestServices';
@@ -38,6 +38,13 @@ function recordUndo(simulation: Simulation, { change, undo }: CommittedChange): 
 function pickTimedCigarette({ cigarettes }: ReferenceModel, input: number) {
   const timedCigarettes = cigarettes.filter(({ fixedDay }) => !fixedDay);
   return timedCigarettes[input % timedCigarettes.length];
+}
+
+function moveLatestRow<Row extends { startDay: string }>(rows: Row[], today: string): Row[] {
+  const latestRow = rows.at(-1)!;
+  return latestRow.startDay > today
+    ? [...rows.filter(({ startDay }) => startDay < today), { ...latestRow, startDay: today }]
+    : rows;
 }
 
 export const OPERATIONS: Record<string, Operation> = {
@@ -92,7 +99,7 @@ export const OPERATIONS: Record<string, Operation> = {
     const dayKey = addDays(model.getDay(), -(input % 5));
     const count = (input % 3) * 11;
     const result = backfillDay(store, { dayKey, count, triggerIds: ['coffee'] });
-    if (dayKey < model.onboardingDay || dayKey >= model.getDay()) {
+    if (dayKey < model.plans[0]!.startDay || dayKey >= model.getDay()) {
       return expect(result).rejects.toMatchObject({ code: 'dayOutOfRange' });
     }
     const ids = recordUndo(simulation, await result);
@@ -134,6 +141,12 @@ export const OPERATIONS: Record<string, Operation> = {
     }
     await result;
     model.prices.push({ startDay, cents });
+  },
+
+  async confirmDate({ model, store }) {
+    await moveLaterChangesToToday(store);
+    model.plans = moveLatestRow(model.plans, model.getDay());
+    model.prices = moveLatestRow(model.prices, model.getDay());
   },
 
   async changeZone(simulation, input) {

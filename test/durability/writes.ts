@@ -23,7 +23,12 @@ import {
   updateNotificationSetting,
 } from '../../src/store/notificationActions';
 import { completeOnboarding } from '../../src/store/onboardingActions';
-import { endPause, savePlan, startPause } from '../../src/store/planActions';
+import {
+  endPause,
+  moveLaterChangesToToday,
+  savePlan,
+  startPause,
+} from '../../src/store/planActions';
 import { savePreference } from '../../src/store/preferenceActions';
 import { saveBaseline, savePack } from '../../src/store/savingsActions';
 import { loadDayEntries } from '../../src/store/trackingQueries';
@@ -123,6 +128,11 @@ export const PREPARED_WRITES: Record<string, (store: AppStore) => Promise<Write>
   'pause end': async (store) => {
     await startPause(store, 3);
     return () => endPause(store);
+  },
+  'move of later changes': async (store) => {
+    jest.setSystemTime(Date.parse('2026-02-01T12:00Z'));
+    await syncWithDevice(store);
+    return () => moveLaterChangesToToday(store);
   },
   'zone change': (store) => {
     store.services.device.getTimeZone = () => 'America/Toronto';

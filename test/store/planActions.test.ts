@@ -1,7 +1,12 @@
 import { getActiveQuota } from '../../src/domain/quota';
 import { syncWithDevice } from '../../src/store/lifecycleActions';
 import { acceptPauseOffer } from '../../src/store/noticeActions';
-import { endPause, savePlan, startPause } from '../../src/store/planActions';
+import {
+  endPause,
+  moveLaterChangesToToday,
+  savePlan,
+  startPause,
+} from '../../src/store/planActions';
 import { createTestStore } from '../support/createTestStore';
 
 const NEW_PLAN = { baselinePerDay: '15', weekCount: '4', targetPerDay: '0' };
@@ -114,6 +119,35 @@ describe('savePlan', () => {
     await syncWithDevice(store);
 
     await expect(savePlan(store, NEW_PLAN)).rejects.toMatchObject({ code: 'clockSetBack' });
+  });
+});
+
+describe('after a re-plan with the clock five years ahead', () => {
+  async function createMisdatedStore() {
+    const context = await createPlanStore();
+    await context.setToday('2031-03-10');
+    await savePlan(context.store, NEW_PLAN);
+    await context.setToday('2026-03-10');
+    return context;
+  }
+
+  test('confirming the date allows a re-plan and keeps past quotas', async () => {
+    const { store, listQuotas } = await createMisdatedStore();
+    await moveLaterChangesToToday(store);
+
+    await savePlan(store, { ...NEW_PLAN, baselinePerDay: '9' });
+
+    expect(listQuotas('2026-03-09', '2026-03-10', '2031-03-10')).toEqual([6, 9, 0]);
+  });
+
+  test('undoing the confirmation restores every row', async () => {
+    const { store, readStoredState } = await createMisdatedStore();
+    const expectedState = await readStoredState();
+    const undo = await moveLaterChangesToToday(store);
+
+    await undo();
+
+    expect(await readStoredState()).toEqual(expectedState);
   });
 });
 

@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { useAppForm } from '../../components/common/useAppForm';
 import { EditScopeCard } from '../../components/profile/EditScopeCard';
+import { LaterChangesNotice } from '../../components/profile/LaterChangesNotice';
 import { NoteText } from '../../components/profile/NoteText';
 import { SavingsHistory } from '../../components/profile/SavingsHistory';
 import { useSavingsLabels } from '../../components/profile/useSavingsLabels';
@@ -49,6 +50,7 @@ export function BaselineFormScreen({ navigation }: RootScreenProps<'BaselineForm
       header={<ScreenHeader title={t('profile.baseline.title')} />}
       footer={<ActionButton label={t('common.save')} onPress={() => form.handleSubmit()} />}
     >
+      <LaterChangesNotice />
       <SurfaceCard>
         <form.AppField name="baselinePerDay">
           {(field) => (

@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useAppForm } from '../../components/common/useAppForm';
 import { PACK_FIELD_NAMES, PackFields } from '../../components/plan/PackFields';
 import { EditScopeCard } from '../../components/profile/EditScopeCard';
+import { LaterChangesNotice } from '../../components/profile/LaterChangesNotice';
 import { NoteText } from '../../components/profile/NoteText';
 import { SavingsHistory } from '../../components/profile/SavingsHistory';
 import { useSavingsLabels } from '../../components/profile/useSavingsLabels';
@@ -51,6 +52,7 @@ export function PackFormScreen() {
       header={<ScreenHeader title={t('profile.pack.title')} />}
       footer={<ActionButton label={t('common.save')} onPress={() => form.handleSubmit()} />}
     >
+      <LaterChangesNotice />
       <NoteText text={t('profile.pack.relabelNote')} />
       <PackFields form={form} fields={PACK_FIELD_NAMES} />
       <form.AppField name="scope">

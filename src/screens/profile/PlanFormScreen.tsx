@@ -11,7 +11,7 @@ import { PauseCard } from '../../components/profile/PauseCard';
 import { PlanPreview } from '../../components/profile/PlanPreview';
 import { DAILY_COUNT_RANGE, PLAN_WEEKS_RANGE } from '../../domain/limits';
 import { getPlanFormDefaults, hasActivePlanEnded, planFormSchema } from '../../domain/planForm';
-import { isBeforeLatestChange } from '../../domain/planPause';
+import { isBeforeLatestChange } from '../../domain/planHistory';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';

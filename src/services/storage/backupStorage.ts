@@ -4,6 +4,7 @@ import { ALL_DAYS } from '../../domain/calendar';
 import { deriveDayKeys } from './deriveDayKeys';
 import { selectEntries } from './entryQueries';
 import { insertEntries } from './entryWrites';
+import { replacePlanHistory } from './replacePlanHistory';
 import { resetSchema } from './schema';
 import type { SqlDatabase } from './SqlDatabase';
 import { insertRows, updateRows } from './statements';
@@ -26,9 +27,7 @@ export async function replaceWithBackup(
   await database.executeScript('DELETE FROM triggers');
 
   await insertRows(database, 'profile', [backup.profile]);
-  await insertRows(database, 'plans', backup.plans);
-  await insertRows(database, 'planPauses', backup.pauses);
-  await insertRows(database, 'savingsPeriods', backup.savingsPeriods);
+  await replacePlanHistory(database, backup);
   await insertRows(database, 'triggers', backup.triggers);
   await insertRows(database, 'reasons', backup.reasons);
   const milestones = backup.acknowledgedMilestoneIds.map((id) => ({ id }));

@@ -47,3 +47,31 @@ describe('a value that was saved from today', () => {
     ]);
   });
 });
+
+describe('after an onboarding with the clock ahead', () => {
+  test('confirming the date allows a new price from today', async () => {
+    const services = await openProfile('2031-01-27');
+    await pressButton(/^Pack/);
+    expect(screen.getByText('Is today really 10 March 2026?')).toBeOnTheScreen();
+
+    await pressButton('Yes, apply them today');
+    await enterText('Pack price', '13,5');
+    await pressButton('Save');
+
+    expect(await services.readStoredState()).toMatchObject({
+      plans: [{ startDate: '2026-03-10' }],
+      savingsPeriods: [{ startDay: '2026-03-10', packPriceCents: 1350 }],
+    });
+  });
+
+  test('Undo brings the question back', async () => {
+    await openProfile('2031-01-27');
+    await pressButton(/^Before Calando/);
+    await pressButton('Yes, apply them today');
+    expect(screen.queryByText(/^Is today really/)).not.toBeOnTheScreen();
+
+    await pressButton('Undo');
+
+    expect(screen.getByText(/^Is today really/)).toBeOnTheScreen();
+  });
+});
