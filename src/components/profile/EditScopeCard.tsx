@@ -33,20 +33,19 @@ export function EditScopeCard({ edit, formatValue, onChange }: EditScopeCardProp
   if (!isEdited && !savedPeriod) {
     return null;
   }
-  const getScopeLabel = (scope: EditScope) =>
-    savedPeriod && scope === 'fromToday'
-      ? t('profile.history.since', { date: formatDayAndMonth(savedPeriod.startDay) })
-      : t(`profile.scope.${scope}`);
+  const getText = (key: EditScope | 'title') =>
+    savedPeriod
+      ? t(`profile.scope.saved.${key}`, {
+          value: formatValue(savedPeriod),
+          date: formatDayAndMonth(savedPeriod.startDay),
+        })
+      : t(`profile.scope.${key}`);
   return (
     <SurfaceCard>
       <LabeledSegments
-        label={
-          savedPeriod
-            ? t('profile.scope.savedTitle', { value: formatValue(savedPeriod) })
-            : t('profile.scope.title')
-        }
+        label={getText('title')}
         values={EDIT_SCOPES}
-        getValueLabel={getScopeLabel}
+        getValueLabel={getText}
         value={edit.scope}
         onChange={onChange}
       />

@@ -61,7 +61,11 @@ export const profile = {
   },
   scope: {
     title: 'When does this apply?',
-    savedTitle: 'Since when has it been {{value}}?',
+    saved: {
+      title: 'Since when has it been {{value}}?',
+      fromToday: 'Since {{date}}',
+      fromStart: 'Since the start',
+    },
     fromToday: 'From today',
     fromStart: 'From the start',
     fromTodayHint: 'Past days keep their savings.',

@@ -64,7 +64,11 @@ export const profile: typeof english = {
   },
   scope: {
     title: 'À partir de quand ?',
-    savedTitle: '{{value}} : depuis quand ?',
+    saved: {
+      title: '{{value}} : depuis quand ?',
+      fromToday: 'Depuis le {{date}}',
+      fromStart: 'Depuis le début',
+    },
     fromToday: 'Dès aujourd’hui',
     fromStart: 'Depuis le début',
     fromTodayHint: 'Les jours passés gardent leurs économies.',

@@ -18,6 +18,7 @@ import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { saveBaseline } from '../../store/savingsActions';
+import { showToast } from '../../store/toastActions';
 
 export function BaselineFormScreen({ navigation }: RootScreenProps<'BaselineForm'>) {
   const { t } = useTranslation();
@@ -37,7 +38,9 @@ export function BaselineFormScreen({ navigation }: RootScreenProps<'BaselineForm
       const { baselinePerDay } = baselineEditSchema.parse(value);
       await saveBaseline(store, value);
       closeScreen();
-      if (baselinePerDay !== latestPeriod.baselinePerDay) {
+      if (baselinePerDay === latestPeriod.baselinePerDay) {
+        showToast(store, 'common.saved');
+      } else {
         navigation.navigate('ReplanOffer', { baselinePerDay });
       }
     },

@@ -23,7 +23,7 @@ describe('a value that was saved from today', () => {
     await pressButton(/^Pack/);
     expect(screen.getByLabelText('Since when has it been €13.50 for 20?')).toBeOnTheScreen();
 
-    await pressControl('radio', 'From the start');
+    await pressControl('radio', 'Since the start');
     await pressButton('Save');
 
     expect((await services.readStoredState()).savingsPeriods).toMatchObject([
@@ -39,7 +39,7 @@ describe('a value that was saved from today', () => {
     await pressButton('Keep my plan');
     await pressButton(/^Before Calando/);
 
-    await pressControl('radio', 'From the start');
+    await pressControl('radio', 'Since the start');
     await pressButton('Save');
 
     expect((await services.readStoredState()).savingsPeriods).toMatchObject([
