@@ -6,6 +6,7 @@ export interface PickedFile {
 }
 
 export interface TextFile {
+  /** With its extension. */
   name: string;
   content: string;
   mimeType: 'application/json' | 'text/csv';

@@ -21,7 +21,7 @@ const A4_PRINT_OPTIONS = {
   textZoom: 100,
 };
 
-/** iOS identifies a file type by its UTI, and Android by its MIME type. */
+/** Android uses the MIME type. iOS accepts the UTI but uses the extension, so a name needs one. */
 const UTI_BY_MIME_TYPE = {
   'application/json': 'public.json',
   'application/pdf': 'com.adobe.pdf',
