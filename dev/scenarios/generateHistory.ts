@@ -1,4 +1,4 @@
-/** Seeded sample entries with a plausible daily rhythm. */
+/** Seeded sample entries with a plausible distribution over the day. */
 import { addDays, getTimestamp } from '../../src/domain/calendar';
 import type { BuiltInTriggerKey, DayKey, EntrySet } from '../../src/domain/model';
 
@@ -12,8 +12,8 @@ export interface HistoryOptions {
   seed: number;
 }
 
-/** The hours at which the sample smoker lights up, with the usual trigger. */
-const HABITS: [hour: number, triggerKey: BuiltInTriggerKey | null][] = [
+/** The hours of the sample entries, each with its trigger. A repeated pair has more weight. */
+const HOUR_TRIGGER_PAIRS: [hour: number, triggerKey: BuiltInTriggerKey | null][] = [
   [7, 'coffee'],
   [8, 'coffee'],
   [8, 'coffee'],
@@ -46,13 +46,16 @@ export function generateHistory(options: HistoryOptions): EntrySet {
   const createId = () => `${getRandom(2 ** 30).toString(16)}${getRandom(2 ** 30).toString(16)}`;
   const history: EntrySet = { cigarettes: [], cravings: [], smokeFreeDays: [] };
 
-  function drawMoment(dayKey: DayKey) {
-    const [hour, triggerKey] = HABITS[getRandom(HABITS.length)] ?? [12, null];
+  function pickTimeAndTrigger(dayKey: DayKey) {
+    const [hour, triggerKey] = HOUR_TRIGGER_PAIRS[getRandom(HOUR_TRIGGER_PAIRS.length)] ?? [
+      12,
+      null,
+    ];
     return { timestamp: getTimestamp(dayKey, hour * 60 + getRandom(60), timeZone), triggerKey };
   }
 
   function addCigarette(dayKey: DayKey): void {
-    const { timestamp, triggerKey } = drawMoment(dayKey);
+    const { timestamp, triggerKey } = pickTimeAndTrigger(dayKey);
     const followsCraving = getRandom(16) === 0;
     const id = createId();
     const triggerIds = triggerKey && getRandom(4) > 0 ? [triggerKey] : [];
@@ -66,7 +69,7 @@ export function generateHistory(options: HistoryOptions): EntrySet {
   }
 
   function addResistedCraving(dayKey: DayKey): void {
-    const craving = { id: createId(), dayKey, startedAt: drawMoment(dayKey).timestamp };
+    const craving = { id: createId(), dayKey, startedAt: pickTimeAndTrigger(dayKey).timestamp };
     history.cravings.push({ ...craving, durationSec: 120, outcome: 'resisted', cigaretteId: null });
   }
 

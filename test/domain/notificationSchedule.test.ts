@@ -1,21 +1,13 @@
-import type { DayCounts } from '../../src/domain/daySummary';
-import type { NotificationFamily, NotificationSetting, Plan } from '../../src/domain/model';
+import type { NotificationFamily, NotificationSetting } from '../../src/domain/model';
 import {
   planNotifications,
   planOnboardingReminder,
   type ScheduleInput,
 } from '../../src/domain/notificationSchedule';
+import { buildCounts, buildPlan } from '../support/summaryContext';
 
 /** Ends on 2027-02-26. Its quota is 13 or 14 in the week before `NOW`. */
-const PLAN: Plan = {
-  id: 'plan',
-  startDate: '2027-01-01',
-  baselinePerDay: 20,
-  targetPerDay: 0,
-  lengthDays: 56,
-  supersededAt: null,
-  isTargetKept: false,
-};
+const PLAN = buildPlan('2027-01-01');
 const NOW = Date.parse('2027-01-26T10:00:00+01:00');
 
 function createSetting(
@@ -33,11 +25,7 @@ function createSetting(
   };
 }
 
-function createCounts(dayKey: string, smokedCount: number, resistedCount = 0): DayCounts {
-  return { dayKey, smokedCount, resistedCount, smokedCravingCount: 0, hasSmokeFreeRow: false };
-}
-
-function planFor(settings: NotificationSetting[], overrides: Partial<ScheduleInput> = {}) {
+function planSchedule(settings: NotificationSetting[], overrides: Partial<ScheduleInput> = {}) {
   return planNotifications({
     notificationSettings: settings,
     areNotificationsOff: false,
@@ -52,7 +40,7 @@ function planFor(settings: NotificationSetting[], overrides: Partial<ScheduleInp
 }
 
 function listDeliveryDays(setting: NotificationSetting, overrides?: Partial<ScheduleInput>) {
-  return planFor([setting], overrides).map(({ deliveryDay }) => deliveryDay);
+  return planSchedule([setting], overrides).map(({ deliveryDay }) => deliveryDay);
 }
 
 describe('the pending set', () => {
@@ -63,7 +51,7 @@ describe('the pending set', () => {
   ];
 
   test('shares 30 notifications between three daily families', () => {
-    const families = planFor(dailySettings).map(({ family }) => family);
+    const families = planSchedule(dailySettings).map(({ family }) => family);
     expect(families).toHaveLength(30);
     expect(families.filter((family) => family === 'setup')).toHaveLength(3);
     expect(families.filter((family) => family === 'feedback')).toHaveLength(14);
@@ -71,11 +59,11 @@ describe('the pending set', () => {
   });
 
   test('is empty with "All off"', () => {
-    expect(planFor(dailySettings, { areNotificationsOff: true })).toEqual([]);
+    expect(planSchedule(dailySettings, { areNotificationsOff: true })).toEqual([]);
   });
 
   test('has nothing from a disabled family', () => {
-    expect(planFor([createSetting('feedback', { enabled: false })])).toEqual([]);
+    expect(planSchedule([createSetting('feedback', { enabled: false })])).toEqual([]);
   });
 
   test('keeps the days of "every 2 days" when planned a day later', () => {
@@ -85,7 +73,7 @@ describe('the pending set', () => {
   });
 
   test('delivers at 15:00 in the current time zone', () => {
-    const [first] = planFor([createSetting('feedback')], { timeZone: 'America/Toronto' });
+    const [first] = planSchedule([createSetting('feedback')], { timeZone: 'America/Toronto' });
     expect(first?.deliverAt).toBe(Date.parse('2027-01-26T15:00:00-05:00'));
   });
 });
@@ -124,19 +112,22 @@ describe('feedback', () => {
   const settings = [createSetting('feedback')];
 
   test('counts the cravings of the seven days that end on the delivery day', () => {
-    const dayCounts = [createCounts('2027-01-20', 0, 2), createCounts('2027-01-26', 0, 1)];
-    expect(planFor(settings, { dayCounts }).slice(0, 8)).toMatchObject(
+    const dayCounts = [
+      buildCounts('2027-01-20', 0, { resistedCount: 2 }),
+      buildCounts('2027-01-26', 0, { resistedCount: 1 }),
+    ];
+    expect(planSchedule(settings, { dayCounts }).slice(0, 8)).toMatchObject(
       [3, 1, 1, 1, 1, 1, 1, 0].map((resistedCount) => ({ resistedCount })),
     );
   });
 
   test('counts a day within quota only when it is logged and over by the delivery', () => {
     const dayCounts = [
-      createCounts('2027-01-24', 5),
-      createCounts('2027-01-25', 19),
-      createCounts('2027-01-26', 5),
+      buildCounts('2027-01-24', 5),
+      buildCounts('2027-01-25', 19),
+      buildCounts('2027-01-26', 5),
     ];
-    expect(planFor(settings, { dayCounts }).slice(0, 2)).toMatchObject([
+    expect(planSchedule(settings, { dayCounts }).slice(0, 2)).toMatchObject([
       { withinQuotaDayCount: 1 },
       { withinQuotaDayCount: 2 },
     ]);
@@ -147,13 +138,13 @@ describe('encouragement', () => {
   test('keeps the message of a day across reschedules', () => {
     const settings = [createSetting('encouragement')];
     const dayLater = { now: Date.parse('2027-01-27T10:00:00+01:00') };
-    expect(planFor(settings, dayLater)[0]).toEqual(planFor(settings)[1]);
+    expect(planSchedule(settings, dayLater)[0]).toEqual(planSchedule(settings)[1]);
   });
 
   test.each(['daily', 'every2days', 'weekly'] as const)(
     'has consecutive sequence numbers at frequency %s',
     (frequency) => {
-      const sequenceNumbers = planFor([createSetting('encouragement', { frequency })]).flatMap(
+      const sequenceNumbers = planSchedule([createSetting('encouragement', { frequency })]).flatMap(
         (item) => (item.family === 'encouragement' ? [item.sequenceNumber] : []),
       );
       expect(new Set(sequenceNumbers).size).toBe(30);

@@ -1,32 +1,17 @@
-import { summarizeDays, type SummaryContext } from '../../src/domain/daySummary';
+import { summarizeDays } from '../../src/domain/daySummary';
 import { getReportRange, listUnloggedRanges, summarizeWeeks } from '../../src/domain/report';
+import { buildContext, buildCounts, buildPlan } from '../support/summaryContext';
 
 /** The quota is 14 on Monday 2 March and falls by 1 a day. */
-const CONTEXT: SummaryContext = {
-  todayKey: '2026-03-20',
-  plans: [
-    {
-      id: 'plan',
-      startDate: '2026-03-02',
-      baselinePerDay: 14,
-      targetPerDay: 0,
-      lengthDays: 14,
-      supersededAt: null,
-      isTargetKept: false,
-    },
-  ],
-  pauses: [],
-  savingsPeriods: [],
+const CONTEXT = {
+  ...buildContext('2026-03-02', '2026-03-20'),
+  plans: [buildPlan('2026-03-02', { baselinePerDay: 14, lengthDays: 14 })],
 };
 
 function createDays(startDay: string, endDay: string, smokedByDay: Record<string, number>) {
-  const dayCounts = Object.entries(smokedByDay).map(([dayKey, smokedCount]) => ({
-    dayKey,
-    smokedCount,
-    resistedCount: 0,
-    smokedCravingCount: 0,
-    hasSmokeFreeRow: smokedCount === 0,
-  }));
+  const dayCounts = Object.entries(smokedByDay).map(([dayKey, smokedCount]) =>
+    buildCounts(dayKey, smokedCount, { hasSmokeFreeRow: smokedCount === 0 }),
+  );
   return summarizeDays({ startDay, endDay }, dayCounts, CONTEXT);
 }
 

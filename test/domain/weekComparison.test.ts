@@ -41,10 +41,13 @@ test('has no average when every past day is unlogged', () => {
   });
 });
 
-test('needs 3 completed days, and the onboarding day is not one', () => {
+test('3 completed days are enough for an average', () => {
+  expect(compareWeeks(buildDays('2026-03-07', '2026-03-09', 10), context).average).toBe(10);
+});
+
+test('the onboarding day is not one of the 3 completed days', () => {
   const dayCounts = buildDays('2026-03-07', '2026-03-09', 10);
 
-  expect(compareWeeks(dayCounts, context).average).toBe(10);
   expect(compareWeeks(dayCounts, buildContext('2026-03-07', '2026-03-10'))).toMatchObject({
     completedDayCount: 2,
     average: null,
