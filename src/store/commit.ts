@@ -5,18 +5,27 @@ import type { StoredState } from '../domain/model';
 import { applyEntryChange } from '../services/storage/entryWrites';
 import type { DatabaseCallback, IdGenerator, SqlDatabase } from '../services/storage/SqlDatabase';
 import { selectStoredState } from '../services/storage/storedState';
-import type { AppStore } from './createAppStore';
+import type { AppState, AppStore } from './createAppStore';
 
 export interface CommittedChange {
   change: EntryChange;
   undo: () => Promise<void>;
 }
 
+/** The fields of `values` that differ from the state. Setting an equal one would render its readers. */
+export function pickChangedFields(store: AppStore, values: Partial<AppState>): Partial<AppState> {
+  const state = store.getState();
+  const changedEntries = Object.entries(values).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(state[field as keyof AppState]),
+  );
+  return Object.fromEntries(changedEntries);
+}
+
 /** Copies `storedState` into the store, and takes the zone of its day keys as the app's zone. */
 export function setStoredState(store: AppStore, storedState: StoredState): void {
   const timeZone = storedState.settings.dayKeyTimeZone ?? store.services.device.getTimeZone();
   store.setState(({ dataVersion }) => ({
-    ...storedState,
+    ...pickChangedFields(store, storedState),
     timeZone,
     todayKey: getDayKey(Date.now(), timeZone),
     dataVersion: dataVersion + 1,

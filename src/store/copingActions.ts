@@ -5,7 +5,7 @@ import { MAX_REASON_COUNT } from '../domain/limits';
 import type { Reason } from '../domain/model';
 import { RuleError } from '../domain/RuleError';
 import { deleteRows, insertRows, updateRows } from '../services/storage/statements';
-import { selectReasons } from '../services/storage/storedState';
+import { selectStoredState } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
 
@@ -31,7 +31,7 @@ function replaceReasons(
   buildReasons: (reasons: Reason[], generateId: () => string) => Reason[],
 ): Promise<void> {
   return commitTransaction(store, async (database, generateId) => {
-    const reasons = await selectReasons(database);
+    const { reasons } = await selectStoredState(database);
     const newReasons = buildReasons(reasons, generateId);
     if (newReasons.length > MAX_REASON_COUNT) {
       const message = `Reason count ${newReasons.length} is above ${MAX_REASON_COUNT}`;

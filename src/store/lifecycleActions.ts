@@ -4,7 +4,7 @@ import { getDayKey } from '../domain/calendar';
 import { deriveDayKeys } from '../services/storage/deriveDayKeys';
 import { StorageError } from '../services/storage/StorageError';
 import { selectStoredState } from '../services/storage/storedState';
-import { commitTransaction, setStoredState } from './commit';
+import { commitTransaction, pickChangedFields, setStoredState } from './commit';
 import type { AppStore } from './createAppStore';
 
 /** If the day keys cannot be rewritten, the app stays in their zone until the next call. */
@@ -19,16 +19,9 @@ export async function syncWithDevice(store: AppStore): Promise<void> {
       device.logError,
     );
   }
-  const deviceLocale = device.getLocale();
-  store.setState(({ locale, settings }) => {
-    const timeZone = settings.dayKeyTimeZone ?? deviceZone;
-    return {
-      timeZone,
-      todayKey: getDayKey(Date.now(), timeZone),
-      // Keeping the same object avoids a render of every screen.
-      locale: JSON.stringify(locale) === JSON.stringify(deviceLocale) ? locale : deviceLocale,
-    };
-  });
+  const timeZone = store.getState().settings.dayKeyTimeZone ?? deviceZone;
+  const todayKey = getDayKey(Date.now(), timeZone);
+  store.setState(pickChangedFields(store, { timeZone, todayKey, locale: device.getLocale() }));
 }
 
 /** Opens the database. A failure becomes `status`, and calling again retries. */

@@ -5,8 +5,17 @@ import { rescheduleNotifications, type RescheduleScope } from './rescheduleNotif
 /** Keeps the reschedule off the path of +1, and makes a burst of entry changes cost one. */
 const ENTRY_DEBOUNCE_MS = 500;
 
-/** Every `commitTransaction` replaces `settings`, so that field signals any change of the stored state. */
-const SCHEDULE_FIELDS: (keyof AppState)[] = ['settings', 'locale', 'timeZone', 'todayKey'];
+/** A change of these reschedules at once. Any other write does after `ENTRY_DEBOUNCE_MS`. */
+const SCHEDULE_FIELDS: (keyof AppState)[] = [
+  'settings',
+  'notificationSettings',
+  'profile',
+  'plans',
+  'pauses',
+  'locale',
+  'timeZone',
+  'todayKey',
+];
 
 /**
  * Reschedules now, on each return to the foreground and after each change of the state, so no

@@ -10,7 +10,7 @@ import {
 import { labelTriggers } from '../i18n/labelTriggers';
 import type { SqlDatabase } from '../services/storage/SqlDatabase';
 import { insertRows, updateRows } from '../services/storage/statements';
-import { selectTriggers } from '../services/storage/storedState';
+import { selectStoredState } from '../services/storage/storedState';
 import { commitTransaction } from './commit';
 import type { AppStore } from './createAppStore';
 import { createTranslator } from './selectors';
@@ -19,7 +19,8 @@ async function selectLabeledTriggers(
   store: AppStore,
   database: SqlDatabase,
 ): Promise<LabeledTrigger[]> {
-  return labelTriggers(await selectTriggers(database), createTranslator(store.getState()));
+  const { triggers } = await selectStoredState(database);
+  return labelTriggers(triggers, createTranslator(store.getState()));
 }
 
 /** Returns the id of the trigger. A label that exists selects or restores that trigger instead. */
@@ -60,7 +61,8 @@ export function archiveTrigger(store: AppStore, id: string): Promise<void> {
 
 export function restoreTrigger(store: AppStore, id: string): Promise<void> {
   return commitTransaction(store, async (database) => {
-    if (hasReachedTriggerLimit(await selectTriggers(database))) {
+    const { triggers } = await selectStoredState(database);
+    if (hasReachedTriggerLimit(triggers)) {
       throw new RuleError('triggerLimit', `Restoring trigger ${id} would exceed the limit`);
     }
     await updateRows(database, 'triggers', { archived: false }, { id });

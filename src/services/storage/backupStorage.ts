@@ -8,7 +8,7 @@ import { replacePlanHistory } from './replacePlanHistory';
 import { resetSchema } from './schema';
 import type { SqlDatabase } from './SqlDatabase';
 import { insertRows, updateRows } from './statements';
-import { selectSettings, selectStoredState } from './storedState';
+import { selectStoredState } from './storedState';
 
 export async function selectBackup(database: SqlDatabase, createdAt: number): Promise<Backup> {
   const state = await selectStoredState(database);
@@ -22,7 +22,7 @@ export async function replaceWithBackup(
   timeZone: string,
 ): Promise<void> {
   // The permission belongs to the device, so it outlives the data.
-  const { hasRequestedPermission } = await selectSettings(database);
+  const { hasRequestedPermission } = (await selectStoredState(database)).settings;
   await resetSchema(database);
   await database.executeScript('DELETE FROM triggers');
 

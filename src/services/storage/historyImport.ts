@@ -7,7 +7,7 @@ import { selectEntries } from './entryQueries';
 import { applyEntryChange } from './entryWrites';
 import type { IdGenerator, SqlDatabase } from './SqlDatabase';
 import { insertRows } from './statements';
-import { selectTriggers } from './storedState';
+import { selectStoredState } from './storedState';
 
 interface InsertedHistory {
   plan: ImportPlan;
@@ -24,7 +24,7 @@ export async function selectImportPlan(
   const history = convertHistoryZone(parsedHistory, zonedNow.timeZone);
   const range = getCoveringRange(history.records.map(({ dayKey }) => dayKey));
   const storedEntries = await selectEntries(database, range ?? ALL_DAYS);
-  const triggers = await selectTriggers(database);
+  const { triggers } = await selectStoredState(database);
   return planImport(history, { ...zonedNow, storedEntries, triggers, generateId });
 }
 

@@ -50,6 +50,22 @@ type Fields<Table extends TableName> = Partial<Record<ColumnName<Table>, FieldVa
 /** Bounds the size of the JSON parameter of one statement. */
 const INSERT_BATCH_SIZE = 5000;
 
+/** Reads whole tables in one statement. `sortColumns` names each table and the column that orders it. */
+export async function selectTables<Tables extends Partial<Record<TableName, unknown[]>>>(
+  database: SqlDatabase,
+  sortColumns: Record<keyof Tables & TableName, string>,
+): Promise<Tables> {
+  const members = Object.entries<string>(sortColumns).map(([table, sortColumn]) => {
+    const fields = TABLE_COLUMNS[table as TableName].map((column) => `'${column}', ${column}`);
+    const rows = `json_group_array(json_object(${fields.join()}) ORDER BY ${sortColumn})`;
+    return `'${table}', json((SELECT ${rows} FROM ${table}))`;
+  });
+  const [row] = await database.selectRows<{ tables: string }>(
+    `SELECT json_object(${members.join()}) AS tables`,
+  );
+  return JSON.parse(row?.tables ?? '') as Tables;
+}
+
 /** Inserts `rows` in batches. A missing field is NULL, and a field that is no column is ignored. */
 export async function insertRows<Table extends TableName>(
   database: SqlDatabase,

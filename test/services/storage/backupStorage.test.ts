@@ -8,7 +8,7 @@ import { replaceWithBackup, selectBackup } from '../../../src/services/storage/b
 import { createRepository } from '../../../src/services/storage/Repository';
 import { resetSchema } from '../../../src/services/storage/schema';
 import { updateRows } from '../../../src/services/storage/statements';
-import { selectSettings } from '../../../src/services/storage/storedState';
+import { selectStoredState } from '../../../src/services/storage/storedState';
 import { createBackupArbitrary } from '../../support/backupArbitrary';
 import { BACKUP_FIXTURE, parseValidBackup } from '../../support/backupFixture';
 import { TestDatabase } from '../../support/TestDatabase';
@@ -106,7 +106,7 @@ test('a restore keeps the permission flag of the device and dates the last backu
     updateRows(handle, 'settings', { hasRequestedPermission: true }),
   );
   await restoreBackup(BACKUP_FIXTURE);
-  expect(await repository.runQuery(selectSettings)).toMatchObject({
+  expect((await repository.runQuery(selectStoredState)).settings).toMatchObject({
     hasRequestedPermission: true,
     lastBackupAt: Date.UTC(2026, 2, 12, 19, 30),
     dayKeyTimeZone: 'Europe/Paris',
