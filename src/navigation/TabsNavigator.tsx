@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TabAppearanceScope } from '../components/common/AppearanceScope';
 import { useReduceMotion } from '../hooks/useReduceMotion';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -14,6 +15,7 @@ export function TabsNavigator() {
   return (
     <Tab.Navigator
       tabBar={(props) => <AppTabBar {...props} />}
+      screenLayout={({ children }) => <TabAppearanceScope>{children}</TabAppearanceScope>}
       // A detached tab can come back blank when tabs are animated.
       detachInactiveScreens={false}
       screenOptions={{ headerShown: false, animation: reduceMotion ? 'none' : 'fade' }}

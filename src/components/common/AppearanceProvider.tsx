@@ -1,15 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import { COLOR_TOKENS } from '../../constants/colors';
+import { COLOR_TOKENS, type ThemeName } from '../../constants/colors';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
-import { ThemeNameContext } from '../../hooks/useColorTokens';
-import { FormattersContext } from '../../hooks/useFormatters';
 import { ReduceMotionContext, useSystemReduceMotion } from '../../hooks/useReduceMotion';
 import { createFormatters } from '../../i18n/createFormatters';
 import { createI18n } from '../../i18n/createI18n';
 import { selectFormatterOptions, selectLanguage, selectTheme } from '../../store/selectors';
+import { AppearanceScope } from './AppearanceScope';
 
 /** Provides the language, the formatters, the theme and the reduce-motion setting. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
@@ -22,21 +20,21 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
 
   const theme = useAppState(selectTheme);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const themeName = theme === 'system' ? systemThemeName : theme;
+  const themeName: ThemeName = theme === 'system' ? systemThemeName : theme;
   const backgroundColor = COLOR_TOKENS[themeName].background;
   useEffect(() => device.applyTheme(theme, backgroundColor), [device, theme, backgroundColor]);
 
+  const appearance = useMemo(
+    () => ({ i18n, formatters, themeName }),
+    [i18n, formatters, themeName],
+  );
   return (
-    <I18nextProvider i18n={i18n}>
-      <FormattersContext value={formatters}>
-        <ThemeNameContext value={themeName}>
-          <ReduceMotionContext value={reduceMotion}>
-            <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
-            <View style={[styles.root, { backgroundColor }]}>{children}</View>
-          </ReduceMotionContext>
-        </ThemeNameContext>
-      </FormattersContext>
-    </I18nextProvider>
+    <AppearanceScope appearance={appearance}>
+      <ReduceMotionContext value={reduceMotion}>
+        <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+        <View style={[styles.root, { backgroundColor }]}>{children}</View>
+      </ReduceMotionContext>
+    </AppearanceScope>
   );
 }
 
