@@ -1,45 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_COLUMN, SPACING_SCALE } from '../../constants/layout';
+import { memo, useDeferredValue } from 'react';
 import type { DayEntry } from '../../domain/dayEntries';
-import type { DaySummary } from '../../domain/daySummary';
-import { CardSegment } from '../common/CardSegment';
+import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
-import { DayMetricsCard } from './DayMetricsCard';
-import { useEntryDescription } from './useEntryDescription';
+import { useEntryDescriber } from './useEntryDescriber';
 
-function EntryRow({ entry }: { entry: DayEntry }) {
+/** The rows that fill a phone's screen under the figures of the day. */
+const INITIAL_ROW_COUNT = 10;
+
+const EntryRows = memo(function EntryRows({ entries }: { entries: DayEntry[] }) {
   const navigation = useNavigation();
-  const description = useEntryDescription(entry);
-  return <ListRow {...description} onPress={() => navigation.navigate('EntrySheet', { entry })} />;
-}
-
-export function DayEntryList({ day, entries }: { day: DaySummary; entries: DayEntry[] }) {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING_SCALE.lg;
+  const describeEntry = useEntryDescriber();
   return (
-    <FlashList
-      data={entries}
-      keyExtractor={({ kind, id }) => `${kind} ${id}`}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === entries.length - 1} isDivided>
-          <EntryRow entry={item} />
-        </CardSegment>
-      )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      style={styles.list}
-      contentContainerStyle={{ paddingHorizontal: CONTENT_COLUMN.paddingHorizontal, paddingBottom }}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <DayMetricsCard day={day} />
-        </View>
-      }
-    />
+    <ListCard>
+      {entries.map((entry) => (
+        <ListRow
+          key={`${entry.kind} ${entry.id}`}
+          {...describeEntry(entry)}
+          onPress={() => navigation.navigate('EntrySheet', { entry })}
+        />
+      ))}
+    </ListCard>
   );
-}
-
-const styles = StyleSheet.create({
-  list: { ...CONTENT_COLUMN, paddingHorizontal: 0 },
-  header: { paddingBottom: SPACING_SCALE.md },
 });
+
+/** A day has few enough rows to mount them all. Those below the fold follow in the background. */
+export function DayEntryList({ entries }: { entries: DayEntry[] }) {
+  return <EntryRows entries={useDeferredValue(entries, entries.slice(0, INITIAL_ROW_COUNT))} />;
+}

@@ -10,7 +10,7 @@ import { deleteDayEntry } from '../../store/historyActions';
 import { ActionButton } from '../common/ActionButton';
 import { BottomSheet } from '../common/BottomSheet';
 import { ButtonRow } from '../common/ButtonRow';
-import { useEntryDescription } from './useEntryDescription';
+import { useEntryDescriber } from './useEntryDescriber';
 
 interface EntrySheetProps {
   entry: DayEntry;
@@ -28,7 +28,7 @@ export function EntrySheet({ entry, subtitle, onSave, children }: EntrySheetProp
   const showUndoToast = useUndoToast();
   // One guard for both buttons, so that pressing the two together writes once.
   const runAction = useGuardedAction();
-  const { title } = useEntryDescription(entry);
+  const describeEntry = useEntryDescriber();
 
   async function deleteEntry(): Promise<void> {
     showUndoToast('tracking.entry.deleted', await deleteDayEntry(store, entry));
@@ -45,7 +45,7 @@ export function EntrySheet({ entry, subtitle, onSave, children }: EntrySheetProp
 
   return (
     <BottomSheet
-      title={title}
+      title={describeEntry(entry).title}
       subtitle={subtitle}
       footer={
         <ButtonRow>

@@ -17,7 +17,12 @@ import { loadDayDetail, type DayDetail } from '../../store/trackingQueries';
 function DayContent({ day, entries }: DayDetail) {
   const { t } = useTranslation();
   if (entries.length > 0) {
-    return <DayEntryList day={day} entries={entries} />;
+    return (
+      <>
+        <DayMetricsCard day={day} />
+        <DayEntryList entries={entries} />
+      </>
+    );
   }
   // Today is the only day that is logged without an entry.
   return day.isLogged ? (
@@ -61,7 +66,6 @@ export function DayEntriesScreen({ navigation, route }: RootScreenProps<'DayEntr
           />
         )
       }
-      isScrollable={!hasEntries}
     >
       {query.data ? <DayContent {...query.data} /> : <QueryFallback query={query} />}
     </ScreenFrame>
