@@ -4,6 +4,9 @@ import { secondsInMinute } from 'date-fns/constants';
 export function formatElapsedTime(durationSec: number): string {
   const minutes = Math.floor(durationSec / secondsInMinute);
   const seconds = durationSec % secondsInMinute;
-  const parts = [minutes > 0 && `${minutes} min`, (seconds > 0 || minutes === 0) && `${seconds} s`];
+  const parts = [
+    minutes > 0 && `${minutes}\u00a0min`,
+    (seconds > 0 || minutes === 0) && `${seconds}\u00a0s`,
+  ];
   return parts.filter(Boolean).join(' ');
 }

@@ -12,8 +12,8 @@ function translateFeedback(language: Language, count: number) {
 test.each([
   ['en', 1, '1 craving resisted this week', 'You kept to your goal on 1 day in the past week.'],
   ['en', 3, '3 cravings resisted this week', 'You kept to your goal on 3 days in the past week.'],
-  ['fr', 1, '1 envie surmontée cette semaine', 'Objectif tenu 1 jour'],
-  ['fr', 2, '2 envies surmontées cette semaine', 'Objectif tenu 2 jours'],
+  ['fr', 1, '1 envie surmontée cette semaine', 'Objectif tenu 1\u00a0jour'],
+  ['fr', 2, '2 envies surmontées cette semaine', 'Objectif tenu 2\u00a0jours'],
 ] as const)('writes the %s feedback for a count of %i', (language, count, title, body) => {
   expect(translateFeedback(language, count)).toEqual({
     title,

@@ -32,6 +32,10 @@ test('French has a no-break space before high punctuation', () => {
   );
 });
 
+test('French keeps a number on the line of its unit', () => {
+  expect(findTexts(fr, /(\d|}}) (min|h|Mo|jours?|semaines?|mois|000)\b/)).toEqual([]);
+});
+
 test('apostrophes are typographic', () => {
   expect(findTexts({ en, fr }, /'/)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { buildCigarette, buildCigarettes, buildCraving } from './entries';
 import { openTab, pressButton, renderApp } from './renderApp';
 
 export const CIGARETTE_ROW = 'Cigarette, Coffee, 09:15';
-export const CRAVING_ROW = 'Held on, Breathed for 2 min, 16:00';
+export const CRAVING_ROW = 'Held on, Breathed for 2\u00a0min, 16:00';
 export const GROUP_ROW = '12 cigarettes, Party · time unknown';
 
 export const TIMED_CIGARETTE = buildCigarette('2026-03-09T09:15:30+01:00', {

@@ -6,6 +6,6 @@ export function RestoreLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <TextLink label={t('backup.restore.title')} onPress={() => navigation.navigate('Restore')} />
+    <TextLink label={t('backup.restore.link')} onPress={() => navigation.navigate('Restore')} />
   );
 }

@@ -7,9 +7,7 @@ import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
 export function RestoreRefusalNotice({ result }: { result: RestoreRefusal }) {
   const { t } = useTranslation();
   const title = t(`backup.refusals.${result.refusal}.title`);
-  const cause = t(`backup.refusals.${result.refusal}.body`, {
-    path: result.refusal === 'damaged' ? result.path.replaceAll('.', ' › ') : '',
-  });
+  const cause = t(`backup.refusals.${result.refusal}.body`);
   const body = `${cause} ${t('backup.refusals.unchanged')}`;
 
   useAnnouncement(`${title}. ${body}`);

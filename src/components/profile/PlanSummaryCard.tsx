@@ -7,6 +7,7 @@ import { findRunningPause } from '../../domain/planPause';
 import { getActivePlan } from '../../domain/quota';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQuotaHistory } from '../../hooks/useQuotaHistory';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { ActionButton } from '../common/ActionButton';
 import { AppLogo } from '../common/AppLogo';
 import { AppText } from '../common/AppText';
@@ -15,16 +16,20 @@ import { MetricRow } from '../common/MetricRow';
 import { StatusPill } from '../common/StatusPill';
 import { SurfaceCard } from '../common/SurfaceCard';
 
+/** The window width, in points at font scale 1, below which the logo displaces the button. */
+const MIN_LOGO_WINDOW_WIDTH = 350;
+
 export function PlanSummaryCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndMonth, formatDecimal } = useFormatters();
   const { history, todayKey } = useQuotaHistory();
   const plan = getActivePlan(history.plans, todayKey);
+  const hasLogo = useScaledWidth() >= MIN_LOGO_WINDOW_WIDTH;
   return (
     <SurfaceCard>
       <View style={styles.header}>
-        <AppLogo size={46} />
+        {hasLogo && <AppLogo size={46} />}
         <View style={styles.titles}>
           <AppText role="heading" preset="subheading">
             {t('profile.summary.title')}
@@ -49,7 +54,7 @@ export function PlanSummaryCard() {
       <MetricRow
         metrics={[
           { label: t('profile.summary.startedFrom'), value: String(plan.baselinePerDay) },
-          { label: t('common.fields.target'), value: String(plan.targetPerDay) },
+          { label: t('profile.summary.target'), value: String(plan.targetPerDay) },
           { label: t('profile.summary.weeks'), value: formatDecimal(plan.lengthDays / daysInWeek) },
         ]}
       />

@@ -9,10 +9,11 @@ export const backup = {
   creating: 'Preparing your backup…',
   storageAdvice:
     'Keep the file somewhere private, outside this phone. Anyone who has it can read it.',
-  tooLarge: 'Your log is over 50 MB, too large for a backup. You can still export it as CSV.',
+  tooLarge: 'Your log is over 50 MB, too large for a backup. You can still export it as CSV.',
   transferHint: 'Other apps and spreadsheets',
   restore: {
     title: 'Restore a backup',
+    link: 'Restore a backup',
     rowHint: 'From a Calando backup file',
     introTitle: 'Pick up where you were',
     introBody:
@@ -29,12 +30,12 @@ export const backup = {
     createdAt: 'Backup of {{date}} at {{time}}',
     loggedRange: 'Log from {{startDate}} to {{endDate}}',
     emptyLog: 'A plan and settings, with nothing logged yet',
-    loggedDayCount_one: 'day logged',
-    loggedDayCount_other: 'days logged',
-    cigaretteCount_one: 'cigarette',
-    cigaretteCount_other: 'cigarettes',
-    cravingCount_one: 'craving',
-    cravingCount_other: 'cravings',
+    loggedDayCount_one: 'Day logged',
+    loggedDayCount_other: 'Days logged',
+    cigaretteCount_one: 'Cigarette',
+    cigaretteCount_other: 'Cigarettes',
+    cravingCount_one: 'Craving',
+    cravingCount_other: 'Cravings',
     replaceTitle: 'This replaces the data on this phone',
     replaceSettings: 'Your current plan and settings will be replaced. This cannot be undone.',
     replaceLog_one:
@@ -50,7 +51,7 @@ export const backup = {
     },
     truncated: {
       title: 'This backup is incomplete',
-      body: 'It was cut short or altered. Try another copy of it.',
+      body: 'It may not have been copied in full. Try another copy of it.',
     },
     foreign: {
       title: 'This is not a Calando backup',
@@ -62,20 +63,20 @@ export const backup = {
     },
     damaged: {
       title: 'This backup is damaged',
-      body: 'One of its values is missing or invalid ({{path}}). Try another copy of it.',
+      body: 'Part of it is missing or invalid. Try another copy of it.',
     },
     tooLarge: {
-      title: 'This file is over 50 MB',
+      title: 'This file is over 50 MB',
       body: 'A Calando backup is always smaller than that.',
     },
     notUtf8: {
       title: 'This file cannot be read',
-      body: 'It is not UTF-8 text, so it is either another kind of file or a damaged backup.',
+      body: 'It is either another kind of file or a damaged backup.',
     },
   },
   fileRefusals: {
-    tooLarge: 'This file is over 50 MB, which is more than Calando can open.',
+    tooLarge: 'This file is over 50 MB, which is more than Calando can open.',
     notUtf8:
-      'This file is not UTF-8 text. If it comes from a spreadsheet, save it again as “CSV UTF-8”.',
+      'Calando cannot read this kind of file. In your spreadsheet, save it again as “CSV UTF-8”.',
   },
 };

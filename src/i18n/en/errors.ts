@@ -25,7 +25,7 @@ export const errors = {
   },
   loadFailed: {
     title: 'This could not be loaded',
-    body: 'Your data is untouched. Please try again.',
+    body: 'Your data is untouched.',
   },
   openFailed: {
     title: 'Your log could not be opened',

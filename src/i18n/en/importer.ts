@@ -97,7 +97,7 @@ export const importer = {
     outcomeColumn:
       'The column “{{value}}” suggests that some rows are not cigarettes. Delete those rows, then that column.',
     runningCount:
-      'The column “{{value}}” goes 1, 2, 3, so it may number the cigarettes instead of counting them. If each row is one cigarette, remove that column. Otherwise, give one total per day.',
+      'The column “{{value}}” goes 1, 2, 3, so it may number the cigarettes instead of counting them. If each row is one cigarette, remove that column. Otherwise, give one total per day.',
     tooManyRows: 'This file has more than 250,000 entries. Split it and import each part.',
     unknownCountColumn:
       'The column “{{value}}” may hold counts of cigarettes. If it does, name it “Cigarettes”. Otherwise, remove it.',

@@ -60,7 +60,7 @@ export const notifications = {
   remindLater: {
     action: 'Remind me later',
     scheduled: 'We will remind you tomorrow at {{time}}.',
-    blocked: 'Notifications are blocked, so there will be no reminder. Come back when you like.',
+    blocked: 'Notifications are blocked, so there will be no reminder.',
   },
   messages: {
     onboardingUnfinished: {

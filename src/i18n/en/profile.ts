@@ -5,6 +5,7 @@ export const profile = {
     since: 'Since {{date}}',
     edit: 'Edit your plan',
     startedFrom: 'Started from',
+    target: 'Target',
     weeks: 'Weeks',
   },
   reasons: 'My reasons',

@@ -6,16 +6,17 @@ export const backup: typeof english = {
   introBody:
     'Une sauvegarde réunit votre programme, votre journal et vos réglages dans un fichier, utile si vous changez de téléphone ou le perdez.',
   noBackup: 'Pas encore de sauvegarde',
-  lastBackup: 'Dernière créée le {{date}} à {{time}}',
+  lastBackup: 'Dernière : le {{date}} à {{time}}',
   create: 'Créer une sauvegarde',
   creating: 'Préparation en cours…',
   storageAdvice:
     'Gardez ce fichier en lieu sûr, hors de ce téléphone. Toute personne qui y a accès peut le lire.',
   tooLarge:
-    'Votre journal dépasse 50 Mo, la limite d’une sauvegarde. Vous pouvez toujours l’exporter en CSV.',
+    'Votre journal dépasse 50 Mo, la limite d’une sauvegarde. Vous pouvez toujours l’exporter en CSV.',
   transferHint: 'Autres applications et tableurs',
   restore: {
     title: 'Restaurer une sauvegarde',
+    link: 'J’ai une sauvegarde',
     rowHint: 'Depuis un fichier de sauvegarde Calando',
     introTitle: 'Reprenez où vous en étiez',
     introBody:
@@ -29,22 +30,22 @@ export const backup: typeof english = {
     done: 'Sauvegarde restaurée',
   },
   preview: {
-    createdAt: 'Sauvegarde du {{date}} à {{time}}',
+    createdAt: 'Sauvegarde du {{date}} à {{time}}',
     loggedRange: 'Journal du {{startDate}} au {{endDate}}',
     emptyLog: 'Un programme et des réglages, sans rien de noté',
-    loggedDayCount_one: 'jour noté',
-    loggedDayCount_other: 'jours notés',
-    cigaretteCount_one: 'cigarette',
-    cigaretteCount_other: 'cigarettes',
-    cravingCount_one: 'envie',
-    cravingCount_other: 'envies',
+    loggedDayCount_one: 'Jour noté',
+    loggedDayCount_other: 'Jours notés',
+    cigaretteCount_one: 'Cigarette',
+    cigaretteCount_other: 'Cigarettes',
+    cravingCount_one: 'Envie',
+    cravingCount_other: 'Envies',
     replaceTitle: 'Les données de ce téléphone seront remplacées',
     replaceSettings:
       'Cela concerne votre programme et vos réglages actuels. Vous ne pourrez pas revenir en arrière.',
     replaceLog_one:
-      'Cela concerne votre programme, vos réglages et {{count}} jour noté. Vous ne pourrez pas revenir en arrière.',
+      'Cela concerne votre programme, vos réglages et {{count}} jour noté. Vous ne pourrez pas revenir en arrière.',
     replaceLog_other:
-      'Cela concerne votre programme, vos réglages et {{count}} jours notés. Vous ne pourrez pas revenir en arrière.',
+      'Cela concerne votre programme, vos réglages et {{count}} jours notés. Vous ne pourrez pas revenir en arrière.',
   },
   refusals: {
     unchanged: 'Rien n’a été modifié.',
@@ -54,7 +55,7 @@ export const backup: typeof english = {
     },
     truncated: {
       title: 'Cette sauvegarde est incomplète',
-      body: 'Elle a été tronquée ou altérée. Essayez avec une autre copie.',
+      body: 'Elle n’a peut-être pas été copiée en entier. Essayez avec une autre copie.',
     },
     foreign: {
       title: 'Ce n’est pas une sauvegarde Calando',
@@ -66,20 +67,20 @@ export const backup: typeof english = {
     },
     damaged: {
       title: 'Cette sauvegarde est endommagée',
-      body: 'Une de ses valeurs est absente ou incorrecte ({{path}}). Essayez avec une autre copie.',
+      body: 'Une partie de son contenu manque ou est incorrecte. Essayez avec une autre copie.',
     },
     tooLarge: {
-      title: 'Ce fichier dépasse 50 Mo',
+      title: 'Ce fichier dépasse 50 Mo',
       body: 'Une sauvegarde Calando est toujours plus petite.',
     },
     notUtf8: {
       title: 'Ce fichier est illisible',
-      body: 'Ce n’est pas du texte UTF-8 : il s’agit d’un autre type de fichier ou d’une sauvegarde endommagée.',
+      body: 'Il s’agit d’un autre type de fichier ou d’une sauvegarde endommagée.',
     },
   },
   fileRefusals: {
-    tooLarge: 'Ce fichier dépasse 50 Mo, la taille maximale que Calando peut ouvrir.',
+    tooLarge: 'Ce fichier dépasse 50 Mo, la taille maximale que Calando peut ouvrir.',
     notUtf8:
-      'Ce fichier n’est pas du texte UTF-8. S’il vient d’un tableur, réenregistrez-le au format « CSV UTF-8 ».',
+      'Calando ne peut pas lire ce type de fichier. Dans votre tableur, enregistrez-le au format « CSV UTF-8 ».',
   },
 };

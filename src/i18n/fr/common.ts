@@ -37,7 +37,7 @@ export const common: typeof english = {
     packPrice: 'Prix du paquet',
     packSize: 'Cigarettes par paquet',
     planLength: 'Durée du programme',
-    target: 'Cible',
+    target: 'Objectif final',
   },
   units: {
     cigarettes_one: 'cigarette',

@@ -47,11 +47,11 @@ export const importer: typeof english = {
     cigaretteCount_other: 'Cigarettes',
     cravingCount_one: 'Envie',
     cravingCount_other: 'Envies',
-    smokeFreeDayCount_one: 'Journée sans cigarette',
-    smokeFreeDayCount_other: 'Journées sans cigarette',
+    smokeFreeDayCount_one: 'Jour sans cigarette',
+    smokeFreeDayCount_other: 'Jours sans cigarette',
     newTriggers: 'Nouveaux déclencheurs : {{labels}}',
     droppedLabels:
-      'Déclencheurs non repris, car vous pouvez en créer 20, de 24 caractères au plus : {{labels}}',
+      'Déclencheurs non repris, car vous pouvez en créer 20, de 24 caractères au plus : {{labels}}',
     unusedHeaders: 'Colonnes non utilisées : {{labels}}',
     beforePlan:
       'Les jours antérieurs à votre programme affichent leur total, sans objectif ni économies.',
@@ -103,8 +103,8 @@ export const importer: typeof english = {
     outcomeColumn:
       'La colonne « {{value}} » laisse penser que certaines lignes ne sont pas des cigarettes. Supprimez ces lignes, puis cette colonne.',
     runningCount:
-      'La colonne « {{value}} » suit l’ordre 1, 2, 3 : elle numérote peut-être les cigarettes au lieu de les compter. Si chaque ligne est une cigarette, supprimez cette colonne. Sinon, indiquez un total par jour.',
-    tooManyRows: 'Ce fichier dépasse 250 000 entrées. Scindez-le, puis importez chaque partie.',
+      'La colonne « {{value}} » suit l’ordre 1, 2, 3 : elle numérote peut-être les cigarettes au lieu de les compter. Si chaque ligne est une cigarette, supprimez cette colonne. Sinon, indiquez un total par jour.',
+    tooManyRows: 'Ce fichier dépasse 250 000 entrées. Scindez-le, puis importez chaque partie.',
     unknownCountColumn:
       'La colonne « {{value}} » contient peut-être des nombres de cigarettes. Si c’est le cas, nommez-la « Cigarettes ». Sinon, supprimez-la.',
     unknownJson:

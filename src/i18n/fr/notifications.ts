@@ -38,14 +38,14 @@ export const notifications: typeof english = {
   allOff: 'Tout désactiver',
   allOffHint: 'Vos choix sont conservés pour plus tard.',
   families: {
-    setup: { name: 'Rappels de programme', description: 'À la fin du programme' },
+    setup: { name: 'Rappels de programme', description: 'Quand il se termine' },
     feedback: { name: 'Point sur vos efforts', description: 'Votre semaine en chiffres' },
     encouragement: { name: 'Mots de soutien', description: 'Un mot bienveillant' },
   },
   time: 'Heure',
   timeLabel: '{{family}}, heure',
   frequencyLabel: '{{family}}, fréquence',
-  frequencies: { daily: 'Quotidien', every2days: '1 jour sur 2', weekly: 'Hebdo' },
+  frequencies: { daily: 'Quotidien', every2days: '1 jour sur 2', weekly: 'Hebdo' },
   nextDelivery: {
     today: 'La prochaine arrive aujourd’hui.',
     tomorrow: 'La prochaine arrive demain.',
@@ -59,10 +59,9 @@ export const notifications: typeof english = {
   },
   scheduleFailed: 'Votre téléphone n’a pas pu programmer les notifications. Veuillez réessayer.',
   remindLater: {
-    action: 'Me le rappeler plus tard',
+    action: 'Rappel demain',
     scheduled: 'Nous vous le rappellerons demain à {{time}}.',
-    blocked:
-      'Les notifications sont bloquées : il n’y aura pas de rappel. Revenez quand vous voulez.',
+    blocked: 'Pas de rappel : les notifications sont bloquées.',
   },
   messages: {
     onboardingUnfinished: {
@@ -76,8 +75,8 @@ export const notifications: typeof english = {
     feedback: {
       resisted_one: '{{count}} envie surmontée cette semaine',
       resisted_other: '{{count}} envies surmontées cette semaine',
-      withinQuota_one: 'Objectif tenu {{count}} jour au cours de la semaine écoulée.',
-      withinQuota_other: 'Objectif tenu {{count}} jours au cours de la semaine écoulée.',
+      withinQuota_one: 'Objectif tenu {{count}} jour au cours de la semaine écoulée.',
+      withinQuota_other: 'Objectif tenu {{count}} jours au cours de la semaine écoulée.',
       neutralTitle: 'Votre semaine en un coup d’œil',
       neutralBody: 'Prenez un instant pour revenir sur ces sept derniers jours.',
     },

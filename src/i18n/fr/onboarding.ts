@@ -1,13 +1,13 @@
 import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
-  progress: '{{step}} sur {{total}}',
-  progressLabel: 'Étape {{step}} sur {{total}}',
+  progress: '{{step}} sur {{total}}',
+  progressLabel: 'Étape {{step}} sur {{total}}',
   start: 'Commencer',
   baseline: {
     title: 'Fumer moins,\npas à pas',
     subtitle: 'Votre objectif baisse en douceur.\nSans compte et sans jugement.',
-    question: 'Combien en fumez-vous par jour ?',
+    question: 'Combien en fumez-vous par jour ?',
   },
   pack: {
     title: 'Combien coûte un paquet ?',
@@ -17,7 +17,7 @@ export const onboarding: typeof english = {
   pace: {
     title: 'Choisissez votre rythme',
     subtitle: 'Vous pourrez le changer à tout moment.',
-    daysPerCigarette: 'Environ une de moins tous les {{count}} jours',
+    daysPerCigarette: 'Environ une de moins tous les {{count}} jours',
     cigarettesPerDay_one: 'Environ une de moins chaque jour',
     cigarettesPerDay_other: 'Environ {{count}} de moins chaque jour',
   },

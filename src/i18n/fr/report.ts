@@ -5,7 +5,7 @@ export const report: typeof english = {
     title: 'Rapport pour mon médecin',
     intro: 'Un PDF d’une ou deux pages à apporter en consultation. Vous choisissez qui le reçoit.',
     period: 'Période',
-    periods: { month: '30 jours', quarter: '3 mois', year: '1 an', all: 'Tout' },
+    periods: { month: '30 jours', quarter: '3 mois', year: '1 an', all: 'Tout' },
     contents: 'Dans le rapport',
     excluded: 'Vos raisons, vos stratégies et vos économies n’y figurent pas.',
     create: 'Créer le PDF',
@@ -19,11 +19,11 @@ export const report: typeof english = {
     baseline: 'Cigarettes par jour avant de commencer',
     average: 'Moyenne par jour sur la période',
     quota: 'Objectif du jour',
-    target: 'Cible quotidienne du programme',
+    target: 'Objectif final, par jour',
     reduction_one:
-      'Programme actuel, commencé le {{date}} : passer de {{count}} cigarette par jour à {{target}}, en {{weeks}} semaines.',
+      'Programme actuel, commencé le {{date}} : passer de {{count}} cigarette par jour à {{target}}, en {{weeks}} semaines.',
     reduction_other:
-      'Programme actuel, commencé le {{date}} : passer de {{count}} cigarettes par jour à {{target}}, en {{weeks}} semaines.',
+      'Programme actuel, commencé le {{date}} : passer de {{count}} cigarettes par jour à {{target}}, en {{weeks}} semaines.',
     maintenance_one:
       'Programme actuel, commencé le {{date}} : rester à {{count}} cigarette par jour.',
     maintenance_other:
@@ -65,9 +65,9 @@ export const report: typeof english = {
     title: 'Jours non notés',
     none: 'Aucun jour ne manque sur cette période.',
     summary_one:
-      '{{count}} jour sur {{dayCount}} n’est pas noté. Il compte comme inconnu, et non comme un jour sans cigarette.',
+      '{{count}} jour sur {{dayCount}} n’est pas noté. Il compte comme inconnu, et non comme un jour sans cigarette.',
     summary_other:
-      '{{count}} jours sur {{dayCount}} ne sont pas notés. Ils comptent comme inconnus, et non comme des jours sans cigarette.',
+      '{{count}} jours sur {{dayCount}} ne sont pas notés. Ils comptent comme inconnus, et non comme des jours sans cigarette.',
     dates: 'Dates',
     latestDates: 'Les plus récents',
   },

@@ -1,7 +1,7 @@
 import type { tracking as english } from '../en/tracking';
 
 export const tracking: typeof english = {
-  range: { label: 'Période', days7: '7 jours', days30: '30 jours', days90: '3 mois' },
+  range: { label: 'Période', days7: '7 jours', days30: '30 jours', days90: '3 mois' },
   empty: {
     title: 'Votre suivi commence ici',
     body: 'Notez votre première cigarette ou envie pour voir vos tendances',
@@ -13,8 +13,8 @@ export const tracking: typeof english = {
     averageUnit: 'par jour',
     totalUnit: 'en tout',
     total: '{{total}} en tout.',
-    withinQuota_one: 'Jours dans l’objectif : {{withinQuotaCount}} sur {{count}}.',
-    withinQuota_other: 'Jours dans l’objectif : {{withinQuotaCount}} sur {{count}}.',
+    withinQuota_one: 'Jours dans l’objectif : {{withinQuotaCount}} sur {{count}}.',
+    withinQuota_other: 'Jours dans l’objectif : {{withinQuotaCount}} sur {{count}}.',
     noAverage: 'Votre moyenne s’affichera après une journée complète.',
     legend: { smoked: 'Fumées', quota: 'Objectif', excess: 'Au-delà', unlogged: 'Non noté' },
   },

@@ -77,6 +77,12 @@ export function OnboardingFlowScreen() {
             label={t(isLastStep ? 'onboarding.start' : 'common.continue')}
             onPress={isLastStep ? () => completeOnboarding(store, form.state.values) : goToNextStep}
           />
+          {stepIndex === 0 && (
+            <View style={styles.links}>
+              <RestoreLink />
+              <RemindLaterLink />
+            </View>
+          )}
         </PressLock>
       }
       scrollKey={stepIndex}
@@ -87,12 +93,6 @@ export function OnboardingFlowScreen() {
         {stepIndex === 2 && <PaceStep form={form} />}
         {isLastStep && <SummaryStep values={form.state.values} />}
       </FadeInView>
-      {stepIndex === 0 && (
-        <View style={styles.links}>
-          <RestoreLink />
-          <RemindLaterLink />
-        </View>
-      )}
     </ScreenFrame>
   );
 }
@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
-    marginBottom: -SPACING_SCALE.lg,
+    marginTop: SPACING_SCALE.xs,
   },
 });

@@ -80,8 +80,8 @@ describe('restore', () => {
 
     expect(screen.getByText('Backup of 12 March 2026 at 20:30')).toBeOnTheScreen();
     expect(screen.getByText('Log from 2 March 2026 to 11 March 2026')).toBeOnTheScreen();
-    expect(screen.getByLabelText('cigarettes: 4')).toBeOnTheScreen();
-    expect(screen.getByLabelText('cravings: 3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Cigarettes: 4')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Cravings: 3')).toBeOnTheScreen();
   });
 
   test('says what it will replace, before any change', async () => {
@@ -178,7 +178,7 @@ describe('restore', () => {
       createPickedFile('a.json', editBackupFixture('version', 2)),
     ],
     ['This backup is damaged', createPickedFile('a.json', editBackupFixture('plans', []))],
-    ['This file is over 50 MB', { ...ENGLISH_BACKUP, sizeBytes: 60_000_000 }],
+    ['This file is over 50\u00a0MB', { ...ENGLISH_BACKUP, sizeBytes: 60_000_000 }],
     ['This file cannot be read', createPickedFile('a.jpg', Uint8Array.of(0xff, 0xd8))],
   ])('refuses with "%s" and changes nothing', async (title, file) => {
     const services = await renderApp({ profile: null });
