@@ -5,6 +5,8 @@ import { SPACING_SCALE } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from './AppText';
+import { composeStyles } from './composeStyles';
+import { useCanFitEqualColumns } from './useCanFitEqualColumns';
 
 interface MetricRowProps {
   metrics: { label: string; value: string; color?: ColorName }[];
@@ -16,6 +18,10 @@ export function MetricRow({ metrics, valuePreset = 'heading' }: MetricRowProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const isStacked = useIsLargeText();
+  const canFitEqualColumns = useCanFitEqualColumns();
+  const labels = metrics.map(({ label }) => label);
+  const values = metrics.map(({ value }) => value);
+  const equal = canFitEqualColumns(labels, 'caption') && canFitEqualColumns(values, valuePreset);
   return (
     <View style={isStacked ? styles.column : styles.row}>
       {metrics.map(({ label, value, color }, metricIndex) => (
@@ -24,7 +30,7 @@ export function MetricRow({ metrics, valuePreset = 'heading' }: MetricRowProps) 
           accessible
           role="group"
           aria-label={t('common.labeledValue', { label, value })}
-          style={!isStacked && [styles.cell, metricIndex > 0 && styles.divided]}
+          style={!isStacked && composeStyles(styles, 'cell', { equal, divided: metricIndex > 0 })}
         >
           <AppText preset={valuePreset} color={color} isCentered>
             {value}
@@ -43,5 +49,6 @@ const useStyles = createThemedStyles((colors) => ({
   column: { alignSelf: 'stretch', gap: SPACING_SCALE.md },
   // A long amount widens its cell instead of wrapping.
   cell: { flexGrow: 1, flexShrink: 1, minWidth: '26%', paddingHorizontal: SPACING_SCALE.xs },
+  equal: { flexBasis: 0, paddingHorizontal: 0 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { AppText } from './AppText';
 import { composeStyles } from './composeStyles';
 import { PressableControl } from './PressableControl';
+import { useCanFitEqualColumns } from './useCanFitEqualColumns';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -12,7 +13,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => unknown;
 }
 
-/** One choice among a few. The segments wrap when their labels do not fit. */
+/** One choice among a few. Labels too long for equal segments get their own width, then wrap. */
 export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
   options,
@@ -20,6 +21,11 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const canFitEqualColumns = useCanFitEqualColumns();
+  const equal = canFitEqualColumns(
+    options.map(({ label }) => label),
+    'label',
+  );
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -31,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={selected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
-            style={composeStyles(styles, 'segment', { selected })}
+            style={composeStyles(styles, 'segment', { equal, selected })}
           >
             <AppText preset="label" color={selected ? 'onPrimary' : 'textSecondary'} isCentered>
               {option.label}
@@ -57,5 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING_SCALE.xs,
     borderRadius: CORNER_RADII.control - 3,
   },
+  equal: { flexBasis: 0, paddingHorizontal: 0 },
   selected: { backgroundColor: colors.primary },
 }));
