@@ -18,6 +18,8 @@ import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { AppText } from './AppText';
 import { FocusedHeading } from './FocusedHeading';
+import { FooterEdge } from './FooterEdge';
+import { useScrollOverflow } from './useScrollOverflow';
 
 const DISMISS_DISTANCE = 80;
 
@@ -41,6 +43,7 @@ export function BottomSheet({ title, subtitle, footer, children }: BottomSheetPr
   const returnDuration = useReduceMotion() ? 0 : 200;
   const runAction = useGuardedAction();
   const closeSheet = () => runAction(() => navigation.goBack());
+  const { hasOverflow, scrollProps } = useScrollOverflow();
 
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -71,6 +74,7 @@ export function BottomSheet({ title, subtitle, footer, children }: BottomSheetPr
           </View>
         </GestureDetector>
         <ScrollView
+          {...scrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -81,6 +85,7 @@ export function BottomSheet({ title, subtitle, footer, children }: BottomSheetPr
           {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
           {children}
         </ScrollView>
+        {footer && hasOverflow && <FooterEdge />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
       <Pressable
@@ -121,5 +126,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACING_SCALE.sm,
   },
   contentWithoutSubtitle: { paddingTop: SPACING_SCALE.md },
-  footer: { gap: SPACING_SCALE.sm, paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING_SCALE.sm },
+  footer: { gap: SPACING_SCALE.sm, paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING_SCALE.md },
 }));

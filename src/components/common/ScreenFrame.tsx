@@ -3,6 +3,9 @@ import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SPACING_SCALE } from '../../constants/layout';
+import { FooterEdge } from './FooterEdge';
+import { UndoToastSlot } from './UndoToastSlot';
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface ScreenFrameProps {
   /** Pinned above the content. */
@@ -22,6 +25,8 @@ export function ScreenFrame(props: ScreenFrameProps) {
   const insets = useSafeAreaInsets();
   const hasTabBar = use(TabBarLayoutContext) !== undefined;
   const bottomPadding = hasTabBar ? 0 : Math.max(insets.bottom, SPACING_SCALE.lg);
+  const contentInset = footer ? 0 : bottomPadding;
+  const { hasOverflow, scrollProps } = useScrollOverflow();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View
@@ -31,22 +36,27 @@ export function ScreenFrame(props: ScreenFrameProps) {
         ]}
       >
         {header && <View style={styles.header}>{header}</View>}
-        {isScrollable ? (
-          <ScrollView
-            key={scrollKey}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              !header && styles.headerlessContent,
-              { paddingBottom: SPACING_SCALE.lg + (footer ? 0 : bottomPadding) },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <ScrollView
+              key={scrollKey}
+              {...scrollProps}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                !header && styles.headerlessContent,
+                { paddingBottom: SPACING_SCALE.lg + contentInset },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <UndoToastSlot bottomInset={contentInset} />
+        </View>
+        {footer && (hasOverflow || !isScrollable) && <FooterEdge />}
         {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -58,5 +68,5 @@ const styles = StyleSheet.create({
   header: { ...CONTENT_COLUMN, paddingVertical: SPACING_SCALE.md },
   content: { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACING_SCALE.md },
   headerlessContent: { paddingTop: SPACING_SCALE.lg },
-  footer: { ...CONTENT_COLUMN, gap: SPACING_SCALE.xs, paddingTop: SPACING_SCALE.sm },
+  footer: { ...CONTENT_COLUMN, gap: SPACING_SCALE.xs, paddingTop: SPACING_SCALE.md },
 });
