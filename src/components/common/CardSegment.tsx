@@ -17,7 +17,9 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, isDivided = false, children }: CardSegmentProps) {
   const styles = useStyles();
   return (
-    <View style={composeStyles(styles, 'segment', { first: isFirst, last: isLast })}>
+    <View
+      style={composeStyles(styles, 'segment', isFirst ? 'first' : 'following', { last: isLast })}
+    >
       {isDivided && !isFirst && <Divider />}
       {children}
     </View>
@@ -38,6 +40,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: CORNER_RADII.card,
     borderTopRightRadius: CORNER_RADII.card,
   },
+  // The overlap hides the seam between two rows whose boundary is not on a whole pixel.
+  following: { marginTop: -1, paddingTop: 1 },
   last: {
     paddingBottom: SPACING_SCALE.xs,
     borderBottomWidth: 1,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import { MAX_TITLE_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 
@@ -16,12 +17,13 @@ interface EmptyPlaceholderProps {
 /** An empty or error state that fills the free space and says what to do next. */
 export function EmptyPlaceholder({ icon, title, body, action }: EmptyPlaceholderProps) {
   const styles = useStyles();
+  const iconSize = useIsShortWindow() ? 32 : 52;
   return (
     <View style={styles.placeholder}>
       <View style={styles.illustration}>
         <View style={styles.halo} />
-        <View style={styles.disc}>
-          <AppIcon name={icon} size={52} color="primary" />
+        <View style={[styles.disc, { padding: iconSize * 0.75 }]}>
+          <AppIcon name={icon} size={iconSize} color="primary" />
         </View>
       </View>
       <AppText
@@ -55,6 +57,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CORNER_RADII.pill,
     backgroundColor: colors.primarySoft,
   },
-  disc: { padding: 38, borderRadius: CORNER_RADII.pill, backgroundColor: colors.primarySoft },
+  disc: { borderRadius: CORNER_RADII.pill, backgroundColor: colors.primarySoft },
   action: { alignSelf: 'center', minWidth: 260, maxWidth: '100%', marginTop: SPACING_SCALE.md },
 }));

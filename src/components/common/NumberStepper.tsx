@@ -77,7 +77,7 @@ export function NumberStepper(props: NumberStepperProps) {
           {caption}
         </AppText>
       )}
-      <FieldError message={errorMessage} />
+      <FieldError message={errorMessage} isCentered />
     </View>
   );
 }

@@ -25,7 +25,7 @@ export const BaselineStep = withForm({
           subtitle={t('onboarding.baseline.subtitle')}
           isCentered
         />
-        <SurfaceCard style={styles.card}>
+        <SurfaceCard style={!isShortWindow && styles.card}>
           <form.AppField name="baselinePerDay">
             {(field) => (
               <field.Stepper
