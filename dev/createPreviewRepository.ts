@@ -4,7 +4,8 @@ import { isScenarioName, seedScenario } from './scenarios/seedScenario';
 
 /**
  * The real repository on the browser's SQLite. Without `scenario` the database persists; with it,
- * the database is in memory. `failWrites=1` and `failOpen=1` or `newer` provoke the error states.
+ * the database is in memory. `failReads=1`, `failWrites=1` and `failOpen=1` or `newer` provoke the
+ * error states.
  */
 export async function createPreviewRepository(
   parameters: URLSearchParams,
@@ -30,8 +31,16 @@ export async function createPreviewRepository(
     const options = { now: Date.now(), timeZone, seed: Number(parameters.get('seed') ?? 1) };
     await repository.runTransaction((database) => seedScenario(database, scenarioName, options));
   }
+  if (parameters.get('failReads') === '1') {
+    // The launch reads no cravings, and every screen with figures does.
+    await repository.runQuery((database) => database.executeScript('DROP TABLE cravings'));
+  }
   if (parameters.get('failWrites') === '1') {
     await repository.runQuery((database) => database.executeScript('PRAGMA query_only = ON'));
   }
+  // This event blocks the queue for good, so that a loading state stays on screen.
+  document.addEventListener('blockDatabase', () => {
+    void repository.runQuery(() => new Promise(() => undefined));
+  });
   return repository;
 }

@@ -12,7 +12,7 @@ async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   const isPermissionDenied = parameters.get('permission') === 'denied';
   const device = createBrowserDevice(Number(parameters.get('toastTimeout')));
-  reportFontScale(Number(parameters.get('fontScale') ?? 1));
+  reportFontScale();
   if (parameters.get('failRender') === '1') {
     device.keepScreenAwake = () => {
       throw new Error('failRender=1 makes the craving screen throw');

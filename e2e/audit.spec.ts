@@ -8,10 +8,13 @@ import {
   findMissingTranslations,
   findSmallTargets,
   findUnnamedControls,
+  findUnwrappedStrings,
 } from './support/layoutChecks';
 
 async function findWcagViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // Injecting axe takes longer than running it, so a page that has it gets an empty script.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The app has no frames, so axe needs no second page to merge their results.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
@@ -30,6 +33,7 @@ defineStateTests(async ({ page, variantName, consoleErrors }) => {
     ...(await findClippedText(page)),
     ...(await findBrokenWords(page)),
     ...(await findMissingTranslations(page)),
+    ...(await findUnwrappedStrings(page)),
     ...consoleErrors,
   ];
   // Polling lets a busy machine finish the layout of a new window size.

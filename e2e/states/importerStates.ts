@@ -1,4 +1,9 @@
-import type { AppDriver, ScreenState } from '../support/AppDriver';
+import {
+  OVERSIZED_CONTENT,
+  type AppDriver,
+  type FileContent,
+  type ScreenState,
+} from '../support/AppDriver';
 
 const query = 'scenario=week-4';
 
@@ -26,12 +31,9 @@ async function openScreen(app: AppDriver): Promise<void> {
   await app.pressControl('importer.title');
 }
 
-async function pickFile(app: AppDriver, text: string): Promise<void> {
+async function pickFile(app: AppDriver, content: FileContent): Promise<void> {
   await openScreen(app);
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressControl('importer.import.action');
-  const file = { name: 'smoking-log-2026.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
-  await (await fileChooser).setFiles(file);
+  await app.chooseFile('importer.import.action', 'smoking-log-2026.csv', content);
   await app.findControl('common.cancel').waitFor();
 }
 
@@ -58,6 +60,29 @@ export const IMPORTER_STATES: ScreenState[] = [
     name: 'import-refused',
     query,
     navigate: (app) => pickFile(app, 'Date,Time,Number\n2026-11-03,8:00,1\n2026-11-03,9:00,2'),
+  },
+  { name: 'import-oversized', query, navigate: (app) => pickFile(app, OVERSIZED_CONTENT) },
+  {
+    name: 'import-writing',
+    query,
+    navigate: async (app) => {
+      await pickFile(app, EXPORT_TEXT);
+      await app.blockDatabase();
+      await app.pressControl('importer.preview.confirm');
+    },
+  },
+  {
+    name: 'import-day-before-plan',
+    query,
+    navigate: async (app) => {
+      await pickFile(app, 'Date,Cigarettes\n2027-01-02,22');
+      await app.pressControl('importer.preview.confirm');
+      await app.pressControl('importer.done.action');
+      await app.openTab('insights');
+      const name = app.t('insights.calendar.day.noQuota', { day: '', smoked: 22 });
+      await app.page.getByRole('button', { name }).click();
+      await app.page.getByText(app.t('tracking.detail.beforePlan')).waitFor();
+    },
   },
   {
     name: 'import-completed',

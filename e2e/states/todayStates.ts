@@ -6,6 +6,10 @@ function logCigarette(app: AppDriver): Promise<void> {
   return app.pressControl('today.logCigarette');
 }
 
+function openUnloggedSheet(app: AppDriver): Promise<void> {
+  return app.pressControl('today.unloggedDays.title_other', 'button', 2);
+}
+
 async function skipCravingTimer(app: AppDriver): Promise<void> {
   await app.pressControl('today.startCraving');
   await app.pressControl('common.skip');
@@ -29,10 +33,19 @@ export const TODAY_STATES: ScreenState[] = [
     logsError: true,
     navigate: logCigarette,
   },
+  { name: 'today-load-failed', query: `${query}&failReads=1`, logsError: true },
+  {
+    name: 'today-smoke-free-toast',
+    query: 'scenario=unlogged-days',
+    navigate: async (app) => {
+      await openUnloggedSheet(app);
+      await app.pressControl('today.unloggedDays.markSmokeFree_other');
+    },
+  },
   {
     name: 'today-unlogged-sheet',
     query: 'scenario=unlogged-days',
-    navigate: (app) => app.pressControl('today.unloggedDays.title_other', 'button', 2),
+    navigate: openUnloggedSheet,
   },
   { name: 'today-trigger-sheet', query, navigate: logCigarette },
   {

@@ -49,6 +49,7 @@ function backfillYesterday(count: string): Step[] {
     pressButton('tracking.detail.backfill'),
     enterBackfillCount(count),
     pressButton('tracking.backfill.save'),
+    (app) => app.findControl('tracking.detail.replaceCount').waitFor(),
   ];
 }
 
@@ -68,6 +69,14 @@ export const TRACKING_STATES: ScreenState[] = [
       .findControl('tracking.cigarettes.chartLabel', 'slider')
       .click({ position: { x: 50, y: 50 } }),
   ),
+  buildState(
+    'loading',
+    'week-4',
+    (app) => app.blockDatabase(),
+    openTracking,
+    (app) => app.page.getByRole('progressbar').waitFor(),
+  ),
+  { ...buildState('load-failed', 'week-4&failReads=1', openTracking), logsError: true },
   buildState('empty', 'first-day', openTracking),
   buildState('one-day', 'first-day', ...logFirstCigarette, openTracking),
   buildState('unlogged-days', 'unlogged-days', openTracking),

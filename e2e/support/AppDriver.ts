@@ -1,10 +1,17 @@
-import type { Locator, Page } from '@playwright/test';
+import { test, type Locator, type Page } from '@playwright/test';
 import type { ParseKeys, TFunction } from 'i18next';
+import { truncate, writeFile } from 'node:fs/promises';
 import type { Language } from '../../src/domain/model';
 import { createI18n } from '../../src/i18n/createI18n';
+import { MAX_FILE_SIZE_BYTES } from '../../src/services/files/readFileText';
 
 /** Tuesday 26 January 2027, 16:40 in Paris. */
 const DEFAULT_NOW = '2027-01-26T16:40+01:00';
+
+/** Stands for a file that is one byte over the size limit. */
+export const OVERSIZED_CONTENT = Symbol('oversized');
+
+export type FileContent = string | Buffer | typeof OVERSIZED_CONTENT;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -36,7 +43,7 @@ export class AppDriver {
 
   async pressControl(key: ParseKeys, role: Role = 'button', count?: number): Promise<void> {
     // The audit keeps each toast on screen, where it could cover the control.
-    const toast = this.page.getByTestId('toastDismissal');
+    const toast = this.page.getByTestId('toastDismissal').last();
     await this.page.addLocatorHandler(toast, () => toast.dispatchEvent('click'), {
       noWaitAfter: true,
     });
@@ -46,6 +53,23 @@ export class AppDriver {
 
   async openTab(tab: 'today' | 'tracking' | 'insights' | 'profile'): Promise<void> {
     await this.pressControl(`common.tabs.${tab}`, 'tab');
+  }
+
+  /** Presses the button of `key`, and gives its file chooser a file with `content`. */
+  async chooseFile(key: ParseKeys, name: string, content: FileContent): Promise<void> {
+    const filePath = test.info().outputPath(name);
+    await writeFile(filePath, content === OVERSIZED_CONTENT ? '' : content);
+    if (content === OVERSIZED_CONTENT) {
+      await truncate(filePath, MAX_FILE_SIZE_BYTES + 1);
+    }
+    const chooserPromise = this.page.waitForEvent('filechooser');
+    await this.pressControl(key);
+    await (await chooserPromise).setFiles(filePath);
+  }
+
+  /** Keeps every later query and write pending. */
+  async blockDatabase(): Promise<void> {
+    await this.page.locator('body').dispatchEvent('blockDatabase');
   }
 
   async enterText(labelKey: ParseKeys, text: string): Promise<void> {

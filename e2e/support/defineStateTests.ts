@@ -1,23 +1,24 @@
-/** Defines one test per state and setting, which visits the state in each variant. */
+/** Defines one test per state and language, which visits the state in each variant. */
 import { test, type Page } from '@playwright/test';
 import { AppDriver, type ScreenState } from './AppDriver';
-import { scaleText } from './scaleText';
+import { scaleText, setFontScale } from './scaleText';
 import { SCREEN_STATES } from './screenStates';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
-const ALL_VARIANTS = [
-  { viewport: LARGE_PHONE, colorScheme: 'light' },
-  { viewport: LARGE_PHONE, colorScheme: 'dark' },
-  { viewport: SMALL_PHONE, colorScheme: 'dark' },
-  { viewport: SMALL_PHONE, colorScheme: 'light' },
+const REGULAR_VARIANTS = [
+  { viewport: LARGE_PHONE, colorScheme: 'light', fontScale: 1 },
+  { viewport: LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
+  { viewport: SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },
+  { viewport: SMALL_PHONE, colorScheme: 'light', fontScale: 1 },
 ] as const;
+/** It comes last, because enlarged text cannot be restored. */
+const LARGE_TEXT_VARIANT = { viewport: SMALL_PHONE, colorScheme: 'light', fontScale: 2 } as const;
 
-/** A setting needs a new launch. A variant is applied to the running app. */
-const SETTINGS = [
-  { name: 'en', language: 'en', locale: 'en-GB', fontScale: 1, variants: ALL_VARIANTS },
-  { name: 'fr', language: 'fr', locale: 'fr-FR', fontScale: 1, variants: ALL_VARIANTS },
-  { name: 'fr200', language: 'fr', locale: 'fr-FR', fontScale: 2, variants: [ALL_VARIANTS[3]] },
+/** A language needs a new launch. A variant is applied to the running app. */
+const LANGUAGES = [
+  { language: 'en', locale: 'en-GB', variants: REGULAR_VARIANTS },
+  { language: 'fr', locale: 'fr-FR', variants: [...REGULAR_VARIANTS, LARGE_TEXT_VARIANT] },
 ] as const;
 
 /** Long enough for a resize to be measured and rendered. */
@@ -33,8 +34,8 @@ interface Visit {
 }
 
 export function defineStateTests(visitState: (visit: Visit) => Promise<void>): void {
-  for (const { name, language, locale, fontScale, variants } of SETTINGS) {
-    test.describe(name, () => {
+  for (const { language, locale, variants } of LANGUAGES) {
+    test.describe(language, () => {
       test.use({ locale, contextOptions: { reducedMotion: 'reduce' } });
 
       for (const state of SCREEN_STATES) {
@@ -47,18 +48,20 @@ export function defineStateTests(visitState: (visit: Visit) => Promise<void>): v
             }
           });
           const app = new AppDriver(page, language);
-          const query = `${state.query ?? ''}&fontScale=${fontScale}&toastTimeout=600000`;
+          const query = `${state.query ?? ''}&toastTimeout=600000`;
           await app.openApp(query, state.now);
           await state.navigate?.(app);
 
-          for (const { viewport, colorScheme } of variants) {
+          for (const { viewport, colorScheme, fontScale } of variants) {
             await page.setViewportSize(viewport);
             await page.emulateMedia({ colorScheme });
-            await page.waitForTimeout(SETTLE_TIMEOUT_MS);
             if (fontScale > 1) {
-              await scaleText(page, fontScale);
+              await setFontScale(page, fontScale);
               await page.waitForTimeout(SETTLE_TIMEOUT_MS);
+              await scaleText(page, fontScale);
             }
+            await page.waitForTimeout(SETTLE_TIMEOUT_MS);
+            const name = fontScale > 1 ? `${language}${fontScale * 100}` : language;
             const variantName = `${viewport.width}-${name}-${colorScheme}`;
             await visitState({ page, state, variantName, consoleErrors });
           }

@@ -37,6 +37,17 @@ export async function findMissingTranslations(page: Page): Promise<string[]> {
   return lines.filter((line) => pattern.test(line)).map((line) => `Untranslated: ${line.trim()}`);
 }
 
+/** Finds a string outside a `Text`, which a browser draws and React Native rejects. */
+export function findUnwrappedStrings(page: Page): Promise<string[]> {
+  return page
+    .locator('#root div:not([dir])')
+    .evaluateAll((views) =>
+      views
+        .flatMap((view) => [...view.childNodes].filter((node) => node instanceof Text))
+        .map((node) => `String outside a Text: "${node.data}"`),
+    );
+}
+
 /** Finds text that leaves its box, one of its containers or the screen, outside of scrolling. */
 export function findClippedText(page: Page): Promise<string[]> {
   return page.locator(TEXT_SELECTOR).evaluateAll((texts: HTMLElement[]) => {

@@ -5,6 +5,14 @@ interface Fiber {
   memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
 }
 
+/** Changes the font scale that the layouts of the running app read. */
+export function setFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.evaluate((requestedScale) => {
+    history.replaceState(null, '', `${location.search}&fontScale=${requestedScale}`);
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  }, fontScale);
+}
+
 /**
  * Enlarges the text on screen as a phone's font scale would. The browser build drops
  * `maxFontSizeMultiplier` and `allowFontScaling`, so they are read from the React tree.
