@@ -9,10 +9,12 @@ export function useDiscardConfirmation(hasChanges: () => boolean): void {
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        // The screen is not focused when the confirmation sheet removes it.
-        if (navigation.isFocused() && !isCloseAction(event.data.action) && hasCurrentChanges()) {
+        if (!isCloseAction(event.data.action) && hasCurrentChanges()) {
           event.preventDefault();
-          navigation.navigate('DiscardChanges');
+          // The confirmation closes the route under it, so a covered form only stays open.
+          if (navigation.isFocused()) {
+            navigation.navigate('DiscardChanges');
+          }
         }
       }),
     [navigation],

@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useAppState } from '../hooks/useAppStore';
 import { useReduceMotion } from '../hooks/useReduceMotion';
 import { BackupScreen } from '../screens/backup/BackupScreen';
@@ -51,7 +51,19 @@ export function RootStackNavigator() {
         headerShown: false,
         cardStyle: styles.card,
         animation: reduceMotion ? 'none' : 'default',
+        // The default disables the swipe together with the animation.
+        gestureEnabled: Platform.OS === 'ios',
       }}
+      screenLayout={({ navigation, children }) => (
+        // Without `collapsable`, this view would be flattened and lose VoiceOver's escape gesture.
+        <View
+          collapsable={false}
+          onAccessibilityEscape={() => navigation.canGoBack() && navigation.goBack()}
+          style={styles.card}
+        >
+          {children}
+        </View>
+      )}
     >
       {hasProfile ? (
         <>

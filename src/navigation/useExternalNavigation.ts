@@ -56,9 +56,12 @@ export function useExternalNavigation(navigation: NavigationContainerRef<RootRou
 
     openLink(Linking.getLinkingURL());
     const linkSubscription = Linking.addEventListener('url', ({ url }) => openLink(url));
-    const unsubscribeFromTaps = scheduler.subscribeToTaps((family) =>
-      openDestination(TAP_DESTINATIONS[family]),
-    );
+    const unsubscribeFromTaps = scheduler.subscribeToTaps((family) => {
+      // Leaving the craving screen would discard its timer.
+      if (navigation.getCurrentRoute()?.name !== 'Craving') {
+        openDestination(TAP_DESTINATIONS[family]);
+      }
+    });
     return () => {
       linkSubscription.remove();
       unsubscribeFromTaps();

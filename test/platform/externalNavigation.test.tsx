@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { createTestServices } from '../support/createTestServices';
 import { NO_ENTRIES } from '../support/entries';
 import { DISCARD_TITLE } from '../support/messages';
+import { openProfile } from '../support/openProfile';
 import {
   advanceTime,
   enterNumber,
@@ -103,6 +104,17 @@ describe('a link', () => {
     expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
   });
 
+  test('calando://today keeps a changed form that is under the craving screen', async () => {
+    await openProfile({}, 'Edit your plan');
+    await enterNumber('Target', 3);
+    await openLink('calando://craving');
+
+    await openLink('calando://today');
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Type a number: Target')).toHaveDisplayValue('3');
+  });
+
   test('an unknown path changes nothing', async () => {
     await renderApp();
     await openTab('Profile');
@@ -136,6 +148,16 @@ describe('a tap on a notification', () => {
     await advanceTime(0);
 
     expect(getTab(tabName)).toBeSelected();
+  });
+
+  test('does not close a running craving timer', async () => {
+    const { scheduler } = await renderApp();
+    await pressButton('I want to smoke');
+
+    act(() => scheduler.simulateTap('encouragement'));
+    await advanceTime(0);
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
   });
 
   test('opens its screen from a cold start and hides the splash screen', async () => {

@@ -86,9 +86,9 @@ if (Platform.OS === 'android') {
     });
   });
 } else {
-  describe('the swipe', () => {
+  describe.each([false, true])('the swipe, with reduceMotion %s,', (reduceMotion) => {
     async function openPlanForm(): Promise<void> {
-      await renderApp({ reduceMotion: false });
+      await renderApp({ reduceMotion });
       await openTab('Profile');
       await pressButton('Edit your plan');
       await advanceTime(TRANSITION_TIMEOUT_MS);
@@ -113,7 +113,7 @@ if (Platform.OS === 'android') {
     });
 
     test('is disabled on the craving screen', async () => {
-      await renderApp({ reduceMotion: false });
+      await renderApp({ reduceMotion });
 
       await pressButton('I want to smoke');
 

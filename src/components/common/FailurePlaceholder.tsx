@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ActionHandler } from '../../hooks/useGuardedAction';
 import { ActionButton } from './ActionButton';
 import type { IconName } from './AppIcon';
@@ -18,10 +19,12 @@ interface FailurePlaceholderProps {
 
 export function FailurePlaceholder({ failure, onRetry }: FailurePlaceholderProps) {
   const { t } = useTranslation();
+  const title = t(`errors.${failure}.title`);
+  useAnnouncement(title);
   return (
     <EmptyPlaceholder
       icon={FAILURE_ICONS[failure]}
-      title={t(`errors.${failure}.title`)}
+      title={title}
       body={t(`errors.${failure}.body`)}
       action={<ActionButton label={t('common.retry')} variant="secondary" onPress={onRetry} />}
     />

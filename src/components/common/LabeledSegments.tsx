@@ -17,9 +17,8 @@ export function LabeledSegments<Value extends string>(props: LabeledSegmentsProp
   const options = values.map((value) => ({ value, label: getValueLabel(value) }));
   return (
     <View style={styles.field}>
-      <AppText preset="bodyStrong" aria-hidden>
-        {label}
-      </AppText>
+      {/* Not hidden, because VoiceOver does not read the label of a radio group. */}
+      <AppText preset="bodyStrong">{label}</AppText>
       <SegmentedControl {...controlProps} accessibilityLabel={label} options={options} />
     </View>
   );

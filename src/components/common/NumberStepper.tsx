@@ -22,6 +22,8 @@ export interface NumberStepperProps {
   /** For the main question of a screen: centred, with a larger number. */
   isProminent?: boolean;
   errorMessage?: string;
+  /** A new value announces `errorMessage` again. */
+  errorKey?: number;
 }
 
 /** A whole number, changed with two buttons, by typing, or by a screen reader's adjust gesture. */
@@ -61,6 +63,7 @@ export function NumberStepper(props: NumberStepperProps) {
           onChangeText={onChange}
           inputMode="numeric"
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
           maxLength={3}
           selectTextOnFocus
           maxFontSizeMultiplier={isProminent ? 1 : FIXED_SHAPE_FONT_SCALE}
@@ -77,7 +80,7 @@ export function NumberStepper(props: NumberStepperProps) {
           {caption}
         </AppText>
       )}
-      <FieldError message={errorMessage} isCentered />
+      <FieldError key={props.errorKey} message={errorMessage} isCentered />
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function QueryFallback({ query }: { query: Omit<QueryState<unknown>, 'dat
   return (
     isSlow && (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         color={colors.primary}
         style={styles.spinner}
       />

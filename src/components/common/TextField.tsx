@@ -13,9 +13,17 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   /** A unit, shown at the end of the field. */
   suffix?: string;
   errorMessage?: string;
+  /** A new value announces `errorMessage` again. */
+  errorKey?: number;
 }
 
-export function TextField({ label, suffix, errorMessage, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  suffix,
+  errorMessage,
+  errorKey,
+  ...inputProps
+}: TextFieldProps) {
   const styles = useStyles();
   const colors = useColorTokens();
   const [focused, setFocused] = useState(false);
@@ -41,7 +49,7 @@ export function TextField({ label, suffix, errorMessage, ...inputProps }: TextFi
           </AppText>
         )}
       </View>
-      <FieldError message={errorMessage} />
+      <FieldError key={errorKey} message={errorMessage} />
     </View>
   );
 }

@@ -64,6 +64,7 @@ export const PackFields = withFieldGroup({
                     suffix={values.currency}
                     inputMode="decimal"
                     returnKeyType="done"
+                    inputAccessoryViewButtonLabel={t('common.done')}
                   />
                 )}
               </group.AppField>

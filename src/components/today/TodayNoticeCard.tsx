@@ -30,7 +30,10 @@ function PlanEndedCard({ quota }: { quota: number }) {
           label={t('today.planEnded.keepTarget')}
           variant="secondary"
           isCompact
-          onPress={() => keepPlanTarget(store)}
+          onPress={async () => {
+            await keepPlanTarget(store);
+            showToast(store, 'common.saved');
+          }}
         />
         <ActionButton
           label={t('today.planEnded.newPlan')}

@@ -7,14 +7,19 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useStateQuery } from '../../hooks/useStateQuery';
 import { loadAllTimeSavingsCents } from '../../store/trackingQueries';
 import { AppText } from '../common/AppText';
+import { TextLink } from '../common/TextLink';
 
 export const AllTimeSavingsRow = memo(function AllTimeSavingsRow() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney } = useFormatters();
-  const savedCents = useStateQuery(loadAllTimeSavingsCents, { isDeferred: true }).data;
+  const query = useStateQuery(loadAllTimeSavingsCents, { isDeferred: true });
   const label = t('tracking.savings.allTime');
-  const value = savedCents === undefined ? '…' : formatMoney(savedCents);
+  if (query.hasFailed) {
+    const retryLabel = t('common.labeledValue', { label, value: t('common.retry') });
+    return <TextLink label={retryLabel} onPress={query.retry} />;
+  }
+  const value = query.data === undefined ? '…' : formatMoney(query.data);
   return (
     <View
       accessible

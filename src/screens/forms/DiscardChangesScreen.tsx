@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/common/ActionButton';
 import { BottomSheet } from '../../components/common/BottomSheet';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 
 /** Opened by `useDiscardConfirmation`, above the form that the user is leaving. */
 export function DiscardChangesScreen({ navigation }: RootScreenProps<'DiscardChanges'>) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   return (
     <BottomSheet
       title={t('common.discard.title')}
@@ -16,7 +18,7 @@ export function DiscardChangesScreen({ navigation }: RootScreenProps<'DiscardCha
           <ActionButton
             label={t('common.discard.confirm')}
             variant="secondary"
-            onPress={() => navigation.pop(2)}
+            onPress={() => closeScreen(2)}
           />
         </>
       }

@@ -51,10 +51,8 @@ export function OnboardingFlowScreen() {
 
   async function goToNextStep(): Promise<void> {
     const fieldNames = STEP_FIELDS[stepIndex] ?? [];
-    // `validateField` reveals the errors, but its result omits those of a form-level schema.
-    for (const fieldName of fieldNames) {
-      await form.validateField(fieldName, 'change');
-    }
+    // The form has no `onSubmit`, so this only shows and announces the errors of the mounted fields.
+    await form.handleSubmit();
     if (fieldNames.every((fieldName) => form.getFieldMeta(fieldName)?.isValid)) {
       Keyboard.dismiss();
       setStepIndex(stepIndex + 1);

@@ -28,6 +28,46 @@ test('an inline error is announced once while the value stays invalid', async ()
   expect(device.announcements).toEqual(['Enter a whole number from 2 to 26.']);
 });
 
+test('an inline error is announced again by a refused Save', async () => {
+  const { device } = await openProfile({}, 'Edit your plan');
+  await enterNumber('Weeks from today', 27);
+
+  await pressButton('Save');
+
+  expect(device.announcements).toEqual([
+    'Enter a whole number from 2 to 26.',
+    'Enter a whole number from 2 to 26.',
+  ]);
+});
+
+test('an inline error is announced once by each refused Continue', async () => {
+  const { device } = await renderApp({ profile: null });
+  await pressButton('Continue');
+
+  await pressButton('Continue');
+  await pressButton('Continue');
+
+  const priceError = 'Enter a price from 0.01 to 100, with up to two decimals.';
+  expect(device.announcements).toEqual([priceError, priceError]);
+});
+
+test('keeping the goal of an ended plan is announced', async () => {
+  const { device } = await renderApp({ profile: { startDate: '2026-01-13' } });
+
+  await pressButton('Keep this goal');
+
+  expect(device.announcements).toEqual(['Saved']);
+});
+
+test('a failed read is announced', async () => {
+  const { database, device } = await renderApp();
+  database.shouldFail = () => true;
+
+  await pressButton(/^Your day/);
+
+  expect(device.announcements).toEqual(['This could not be loaded']);
+});
+
 test('a failed write is announced', async () => {
   const { database, device } = await renderApp();
   database.setWritesFailing(true);

@@ -31,6 +31,23 @@ test('a segmented control is a labelled group with one checked radio', async () 
   expect(within(group).getByRole('radio', { checked: true })).toHaveAccessibleName('Dark');
 });
 
+test('the visible label of a segmented control is not hidden', async () => {
+  await openProfile();
+
+  expect(screen.getByText('Theme')).toBeOnTheScreen();
+});
+
+test('the button above the iOS number pad is translated', async () => {
+  await openProfile({ languageTag: 'fr-FR' }, /^Paquet/);
+
+  const inputs = screen.getAllByDisplayValue(/./);
+
+  expect(inputs.map(({ props }) => props.inputAccessoryViewButtonLabel as string)).toEqual([
+    'Terminé',
+    'Terminé',
+  ]);
+});
+
 test('a trigger chip is a checkbox that a second press unchecks', async () => {
   await renderApp();
   await pressButton('+1, log a cigarette');

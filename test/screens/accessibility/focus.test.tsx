@@ -146,3 +146,15 @@ test('the escape gesture closes a sheet', async () => {
 
   expect(screen.getByLabelText('0 of 20 today')).toBeOnTheScreen();
 });
+
+test('the escape gesture closes a pushed screen', async () => {
+  await openProfile({}, 'About and health notice');
+
+  fireEvent(
+    screen.getByRole('heading', { name: 'About and health notice' }),
+    'accessibilityEscape',
+  );
+  await advanceTime(0);
+
+  expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+});

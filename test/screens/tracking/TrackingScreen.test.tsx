@@ -93,6 +93,19 @@ test('the all-time savings include the days before the range', async () => {
   expect(screen.getByLabelText('Since you started: €38.40')).toBeOnTheScreen();
 });
 
+test('a failed read of the all-time savings has a retry', async () => {
+  const { database } = await renderApp(HISTORY);
+  let queryCount = 0;
+  // The first query of day counts is for the ranges, and the second for the whole history.
+  database.shouldFail = (sql) => sql.includes('GROUP BY dayKey') && ++queryCount > 1;
+  await openTab('Tracking');
+  database.shouldFail = () => false;
+
+  await pressButton('Since you started: Try again');
+
+  expect(screen.getByLabelText('Since you started: €38.40')).toBeOnTheScreen();
+});
+
 test.each([
   ['30 days', 29],
   ['3 months', 89],
