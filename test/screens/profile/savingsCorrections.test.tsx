@@ -1,23 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import {
-  enterNumber,
-  enterText,
-  openTab,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
-
-async function openProfile(startDate: string) {
-  const services = await renderApp({ profile: { startDate } });
-  await openTab(/^Profil/);
-  return services;
-}
+import { openProfile } from '../../support/openProfile';
+import { enterNumber, enterText, pressButton, pressControl } from '../../support/renderApp';
 
 describe('a value that was saved from today', () => {
   test('a price can be saved again from the start', async () => {
-    const services = await openProfile('2026-01-27');
-    await pressButton(/^Pack/);
+    const services = await openProfile({ profile: { startDate: '2026-01-27' } }, /^Pack/);
     await enterText('Pack price', '13,5');
     await pressButton('Save');
     await pressButton(/^Pack/);
@@ -32,8 +19,7 @@ describe('a value that was saved from today', () => {
   });
 
   test('a baseline can be saved again from the start', async () => {
-    const services = await openProfile('2026-01-27');
-    await pressButton(/^Before Calando/);
+    const services = await openProfile({ profile: { startDate: '2026-01-27' } }, /^Before Calando/);
     await enterNumber('How many did you smoke a day?', 25);
     await pressButton('Save');
     await pressButton('Keep my plan');
@@ -50,8 +36,7 @@ describe('a value that was saved from today', () => {
 
 describe('after an onboarding with the clock ahead', () => {
   test('confirming the date allows a new price from today', async () => {
-    const services = await openProfile('2031-01-27');
-    await pressButton(/^Pack/);
+    const services = await openProfile({ profile: { startDate: '2031-01-27' } }, /^Pack/);
     expect(screen.getByText('Is today really 10 March 2026?')).toBeOnTheScreen();
 
     await pressButton('Yes, apply them today');
@@ -64,9 +49,8 @@ describe('after an onboarding with the clock ahead', () => {
     });
   });
 
-  test('Undo brings the question back', async () => {
-    await openProfile('2031-01-27');
-    await pressButton(/^Before Calando/);
+  test('Undo shows the date question again', async () => {
+    await openProfile({ profile: { startDate: '2031-01-27' } }, /^Before Calando/);
     await pressButton('Yes, apply them today');
     expect(screen.queryByText(/^Is today really/)).not.toBeOnTheScreen();
 
