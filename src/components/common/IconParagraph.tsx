@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { IconTile, type Tone } from './IconTile';
@@ -12,9 +13,10 @@ interface IconParagraphProps {
 }
 
 export function IconParagraph({ icon, tone, title, body }: IconParagraphProps) {
+  const hasIconSpace = !useIsLargeText();
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
+      {hasIconSpace && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <AppText preset="bodyStrong">{title}</AppText>
         <AppText preset="caption" color="textSecondary">

@@ -92,10 +92,10 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'box-none',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: SPACING_SCALE.sm,
   },
   wrapping: { flexWrap: 'wrap' },
   dismissal: { position: 'absolute', inset: 0 },
-  message: { paddingVertical: SPACING_SCALE.md, pointerEvents: 'none' },
+  message: { flexGrow: 1, paddingVertical: SPACING_SCALE.md, pointerEvents: 'none' },
 }));

@@ -58,7 +58,7 @@ export const insights: typeof english = {
     explanation:
       'Chaque journée complète s’ajoute à vos totaux le lendemain. Un jour difficile ne vous retire jamais une étape.',
     reached: 'Franchie',
-    progress: '{{progress}} sur {{threshold}}',
+    progress: '{{progress}} sur {{threshold}}',
     newTitle_one: 'Une nouvelle étape franchie',
     newTitle_other: '{{count}} nouvelles étapes franchies',
     acknowledge: 'C’est noté',

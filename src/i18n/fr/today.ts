@@ -34,10 +34,10 @@ export const todayTab: typeof english = {
     second: 'après le changement d’heure',
   },
   planEnded: {
-    title: 'Votre programme est arrivé à son terme',
+    title: 'Votre programme est terminé',
     body_one: 'Votre objectif est de {{count}} cigarette par jour. Et maintenant ?',
     body_other: 'Votre objectif est de {{count}} cigarettes par jour. Et maintenant ?',
-    keepTarget: 'Garder cet objectif',
+    keepTarget: 'Garder l’objectif',
     newPlan: 'Nouveau programme',
   },
   slowerPace: {

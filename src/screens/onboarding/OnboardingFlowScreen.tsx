@@ -18,6 +18,7 @@ import { SummaryStep } from '../../components/onboarding/SummaryStep';
 import { SPACING_SCALE } from '../../constants/layout';
 import { getOnboardingDefaults, type OnboardingValues } from '../../domain/onboarding';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { completeOnboarding } from '../../store/onboardingActions';
 
 /** The fields that must be valid to leave each step. */
@@ -32,6 +33,7 @@ export function OnboardingFlowScreen() {
   const { t } = useTranslation();
   const store = useAppStore();
   const regionCode = useAppState(({ locale }) => locale.regionCode);
+  const isLargeText = useIsLargeText();
   const [stepIndex, setStepIndex] = useState(0);
   const form = useAppForm({
     ...onboardingFormOptions,
@@ -60,6 +62,13 @@ export function OnboardingFlowScreen() {
   }
 
   const isLastStep = stepIndex === STEP_FIELDS.length - 1;
+  // With large text, pinned links would leave no room for the question.
+  const links = stepIndex === 0 && (
+    <View style={styles.links}>
+      <RestoreLink />
+      <RemindLaterLink />
+    </View>
+  );
   return (
     <ScreenFrame
       header={
@@ -75,12 +84,7 @@ export function OnboardingFlowScreen() {
             label={t(isLastStep ? 'onboarding.start' : 'common.continue')}
             onPress={isLastStep ? () => completeOnboarding(store, form.state.values) : goToNextStep}
           />
-          {stepIndex === 0 && (
-            <View style={styles.links}>
-              <RestoreLink />
-              <RemindLaterLink />
-            </View>
-          )}
+          {!isLargeText && links}
         </PressLock>
       }
       scrollKey={stepIndex}
@@ -91,6 +95,7 @@ export function OnboardingFlowScreen() {
         {stepIndex === 2 && <PaceStep form={form} />}
         {isLastStep && <SummaryStep values={form.state.values} />}
       </FadeInView>
+      {isLargeText && links}
     </ScreenFrame>
   );
 }
