@@ -19,6 +19,8 @@ async function findWcagViolations(page: Page): Promise<string[]> {
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    // A native scroll view needs no tab stop; only the browser's does.
+    .disableRules('scrollable-region-focusable')
     // A covered screen is hidden from screen readers, but a browser keeps it in the tab order.
     .exclude('[aria-hidden=true]')
     .analyze();

@@ -65,6 +65,14 @@ export function listTriggerIds(cigarettes: Cigarette[]): string[] {
   return [...new Set(cigarettes.flatMap(({ triggerIds }) => triggerIds))];
 }
 
+/** The triggers that every backfilled cigarette of a day has, which a new total starts from. */
+export function listBackfillTriggerIds(entries: DayEntry[]): string[] {
+  const cigarettes = entries.find((entry) => entry.kind === 'backfilled')?.cigarettes ?? [];
+  return listTriggerIds(cigarettes).filter((id) =>
+    cigarettes.every(({ triggerIds }) => triggerIds.includes(id)),
+  );
+}
+
 /**
  * Makes `selectedIds` the triggers of a group. A new one goes to every cigarette; one that only
  * some of them had stays on those, so that saving does not inflate its count.

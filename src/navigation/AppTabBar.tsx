@@ -37,7 +37,10 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
               role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityLabel={label}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(route.name);
+              }}
               style={styles.tab}
             >
               <AppIcon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />

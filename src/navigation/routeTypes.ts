@@ -19,7 +19,7 @@ export type RootRouteParams = {
 
   DayEntries: { dayKey: DayKey };
   EntrySheet: { entry: DayEntry };
-  Backfill: { dayKey: DayKey } | undefined;
+  Backfill: { dayKey: DayKey; triggerIds?: string[] } | undefined;
   BackfillConfirmation: { backfill: Backfill; loggedCount: number };
 
   Milestones: undefined;

@@ -22,6 +22,8 @@ import { FooterEdge } from './FooterEdge';
 import { useScrollOverflow } from './useScrollOverflow';
 
 const DISMISS_DISTANCE = 80;
+/** A flick counts as the distance that it would cover in this time. */
+const FLICK_PROJECTION_SEC = 0.1;
 
 interface BottomSheetProps {
   title: string;
@@ -50,9 +52,9 @@ export function BottomSheet({ title, subtitle, footer, children }: BottomSheetPr
   const dragGesture = Gesture.Pan()
     .withTestId('sheetDrag')
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
       dragOffset.set(withTiming(0, { duration: returnDuration }));
-      if (translationY > DISMISS_DISTANCE) {
+      if (isCompleted && translationY + velocityY * FLICK_PROJECTION_SEC > DISMISS_DISTANCE) {
         scheduleOnRN(closeSheet);
       }
     });
@@ -75,7 +77,6 @@ export function BottomSheet({ title, subtitle, footer, children }: BottomSheetPr
         </GestureDetector>
         <ScrollView
           {...scrollProps}
-          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

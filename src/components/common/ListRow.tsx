@@ -16,6 +16,7 @@ interface ListRowProps {
   tone?: Tone;
   /** Makes the whole row a button, with a chevron. */
   onPress?: ActionHandler;
+  disabled?: boolean;
   /** Defaults to the title, the subtitle and the value. */
   accessibilityLabel?: string;
   /** Shown at the end of the row. It may be a control only when the row has no `onPress`. */
@@ -50,6 +51,7 @@ export function ListRow(props: ListRowProps) {
     <PressableControl
       accessibilityLabel={accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
       onPress={onPress}
+      disabled={props.disabled}
       style={styles.row}
     >
       {content}

@@ -5,6 +5,7 @@ import { FIXED_SHAPE_FONT_SCALE, TEXT_PRESETS } from '../../constants/typography
 import { parseWholeNumber } from '../../domain/fieldSchemas';
 import { clampToRange, type IntegerRange } from '../../domain/limits';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useAppStore } from '../../hooks/useAppStore';
 import { AdjustableView } from './AdjustableView';
 import { AppText } from './AppText';
 import { composeStyles } from './composeStyles';
@@ -31,10 +32,17 @@ export function NumberStepper(props: NumberStepperProps) {
   const { label, value, onChange, range, caption, isProminent = false, errorMessage } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const { device } = useAppStore().services;
   const currentNumber = parseWholeNumber(value) || 0;
   const setNumber = (number: number) => onChange(String(clampToRange(number, range)));
   const incrementLabel = t('common.increase', { label });
   const decrementLabel = t('common.decrease', { label });
+
+  /** The focus stays on the button, so a screen reader would not read the new number. */
+  function setAndAnnounceNumber(number: number): void {
+    setNumber(number);
+    device.announceText(String(clampToRange(number, range)));
+  }
 
   return (
     <View style={styles.stepper}>
@@ -55,7 +63,8 @@ export function NumberStepper(props: NumberStepperProps) {
         <RepeatButton
           icon="remove"
           accessibilityLabel={decrementLabel}
-          onPress={() => setNumber(currentNumber - 1)}
+          onPress={() => setAndAnnounceNumber(currentNumber - 1)}
+          onRepeat={() => setNumber(currentNumber - 1)}
         />
         <TextInput
           aria-label={t('common.typeNumber', { label })}
@@ -72,7 +81,8 @@ export function NumberStepper(props: NumberStepperProps) {
         <RepeatButton
           icon="add"
           accessibilityLabel={incrementLabel}
-          onPress={() => setNumber(currentNumber + 1)}
+          onPress={() => setAndAnnounceNumber(currentNumber + 1)}
+          onRepeat={() => setNumber(currentNumber + 1)}
         />
       </View>
       {caption !== undefined && (

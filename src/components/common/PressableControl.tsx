@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { useGuardedAction, type ActionHandler } from '../../hooks/useGuardedAction';
+import { usePressRecorder } from '../../hooks/useScreenReaderFocus';
 
 export interface PressableControlProps extends Omit<
   PressableProps,
@@ -31,12 +32,17 @@ export function PressableControl({
   ...pressableProps
 }: PressableControlProps) {
   const runAction = useGuardedAction();
+  const { viewRef, recordPress } = usePressRecorder();
   return (
     <Pressable
       {...pressableProps}
+      ref={viewRef}
       role={role}
       aria-label={accessibilityLabel}
-      onPress={() => runAction(onPress)}
+      onPress={() => {
+        recordPress();
+        runAction(onPress);
+      }}
       style={({ pressed }) => [
         styles.control,
         style,

@@ -10,12 +10,13 @@ interface RepeatButtonProps {
   accessibilityLabel: string;
   icon: IconName;
   onPress: () => void;
+  /** Called at intervals during a long press. */
+  onRepeat: () => void;
 }
 
-/** Calls `onPress` on a press, and repeatedly during a long press. */
-export function RepeatButton({ onPress, ...buttonProps }: RepeatButtonProps) {
+export function RepeatButton({ onRepeat, ...buttonProps }: RepeatButtonProps) {
   const [isLongPressed, setIsLongPressed] = useState(false);
-  const repeatPress = useEffectEvent(onPress);
+  const repeatPress = useEffectEvent(onRepeat);
   useEffect(() => {
     if (!isLongPressed) {
       return;
@@ -28,7 +29,6 @@ export function RepeatButton({ onPress, ...buttonProps }: RepeatButtonProps) {
     <IconButton
       {...buttonProps}
       variant="soft"
-      onPress={onPress}
       onLongPress={() => setIsLongPressed(true)}
       onPressOut={() => setIsLongPressed(false)}
       style={styles.button}

@@ -1,9 +1,10 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SPACING_SCALE } from '../../constants/layout';
 import { FooterEdge } from './FooterEdge';
+import { TabScrollReset } from './TabScrollReset';
 import { UndoToastSlot } from './UndoToastSlot';
 import { useScrollOverflow } from './useScrollOverflow';
 
@@ -27,6 +28,7 @@ export function ScreenFrame(props: ScreenFrameProps) {
   const bottomPadding = hasTabBar ? 0 : Math.max(insets.bottom, SPACING_SCALE.lg);
   const contentInset = footer ? 0 : bottomPadding;
   const { hasOverflow, scrollProps } = useScrollOverflow();
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View
@@ -40,8 +42,8 @@ export function ScreenFrame(props: ScreenFrameProps) {
           {isScrollable ? (
             <ScrollView
               key={scrollKey}
+              ref={scrollRef}
               {...scrollProps}
-              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
@@ -54,6 +56,7 @@ export function ScreenFrame(props: ScreenFrameProps) {
           ) : (
             children
           )}
+          {hasTabBar && <TabScrollReset scrollRef={scrollRef} />}
           <UndoToastSlot bottomInset={contentInset} />
         </View>
         {footer && (hasOverflow || !isScrollable) && <FooterEdge />}

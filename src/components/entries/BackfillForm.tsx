@@ -25,14 +25,16 @@ import { useTriggerSelection } from '../triggers/useTriggerSelection';
 interface BackfillFormProps {
   day: DaySummary;
   range: DayRange;
+  initialTriggerIds?: string[];
   onDayChange: (dayKey: DayKey) => void;
   onSubmit: (backfill: Backfill) => Promise<void>;
 }
 
 /** The count follows the chosen day until the user changes it. */
-export function BackfillForm({ day, range, onDayChange, onSubmit }: BackfillFormProps) {
+export function BackfillForm(props: BackfillFormProps) {
+  const { day, range, initialTriggerIds, onDayChange, onSubmit } = props;
   const { t } = useTranslation();
-  const selection = useTriggerSelection();
+  const selection = useTriggerSelection(initialTriggerIds);
   const form = useAppForm({
     defaultValues: { count: String(getDefaultBackfillCount(day)) },
     validators: { onChange: backfillFormSchema },

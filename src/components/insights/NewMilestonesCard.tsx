@@ -34,7 +34,10 @@ export function NewMilestonesCard({ milestones }: { milestones: Milestone[] }) {
           label={t('insights.milestones.acknowledge')}
           variant="secondary"
           isCompact
-          onPress={() => acknowledgeMilestones(store, milestoneIds)}
+          onPress={async () => {
+            await acknowledgeMilestones(store, milestoneIds);
+            store.services.device.announceText(t('common.done'));
+          }}
         />
       </SurfaceCard>
     </FadeInView>

@@ -80,7 +80,10 @@ function SlowerPaceCard() {
       <TextLink
         label={t('today.slowerPace.dismiss')}
         color="textSecondary"
-        onPress={() => dismissPaceOffer(store)}
+        onPress={async () => {
+          await dismissPaceOffer(store);
+          store.services.device.announceText(t('common.done'));
+        }}
       />
     </SurfaceCard>
   );

@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, SPACING_SCALE } from '../../constants/layout';
@@ -81,8 +82,11 @@ function useListItems(overview: TrackingOverview): ListItem[] {
 
 /** The whole tab as one list. It is memoized, so a change of tab does not render it. */
 export const TrackingList = memo(function TrackingList(props: TrackingChartsProps) {
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  useScrollToTop(listRef);
   return (
     <FlashList
+      ref={listRef}
       data={useListItems(props.overview)}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}

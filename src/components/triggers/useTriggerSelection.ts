@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { validateNewTrigger, type TriggerLabelError } from '../../domain/triggers';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLabeledTriggers } from '../../hooks/useLabeledTriggers';
@@ -8,6 +9,7 @@ export type TriggerSelection = ReturnType<typeof useTriggerSelection>;
 
 /** The state of a `TriggerPicker`: the chosen triggers, and the custom label being typed. */
 export function useTriggerSelection(initialIds: string[] = []) {
+  const { t } = useTranslation();
   const store = useAppStore();
   const triggers = useLabeledTriggers();
   const [selectedIds, setSelectedIds] = useState(initialIds);
@@ -26,6 +28,7 @@ export function useTriggerSelection(initialIds: string[] = []) {
     const nextIds = [...new Set([...selectedIds, await addCustomTrigger(store, text)])];
     setSelectedIds(nextIds);
     setDraft(null);
+    store.services.device.announceText(t('common.saved'));
     return nextIds;
   }
 

@@ -55,12 +55,14 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>) {
           icon="refresh-outline"
           title={t('backup.restore.title')}
           subtitle={t('backup.restore.rowHint')}
+          disabled={progressKey !== null}
           onPress={() => navigation.navigate('Restore')}
         />
         <ListRow
           icon="swap-vertical-outline"
           title={t('importer.title')}
           subtitle={t('backup.transferHint')}
+          disabled={progressKey !== null}
           onPress={() => navigation.navigate('HistoryTransfer')}
         />
       </ListCard>

@@ -1,4 +1,5 @@
 import { useSelector } from '@tanstack/react-form';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/common/ActionButton';
 import { Divider } from '../../components/common/Divider';
@@ -25,8 +26,9 @@ export function PlanFormScreen({ route }: RootScreenProps<'PlanForm'>) {
   const store = useAppStore();
   const closeScreen = useCloseScreen();
   const { history, todayKey } = useQuotaHistory();
+  const defaultValues = getPlanFormDefaults(history, todayKey, route.params?.baselinePerDay);
   const form = useAppForm({
-    defaultValues: getPlanFormDefaults(history, todayKey, route.params?.baselinePerDay),
+    defaultValues,
     validators: { onChange: planFormSchema },
     canSubmitWhenInvalid: true,
     onSubmit: async ({ value }) => {
@@ -36,6 +38,12 @@ export function PlanFormScreen({ route }: RootScreenProps<'PlanForm'>) {
       closeScreen();
     },
   });
+  // The quota can fall at midnight, and a form with any edited field ignores new defaults.
+  useEffect(() => {
+    if (!form.getFieldMeta('baselinePerDay')?.isDirty) {
+      form.setFieldValue('baselinePerDay', defaultValues.baselinePerDay, { dontUpdateMeta: true });
+    }
+  }, [form, defaultValues.baselinePerDay]);
   useDiscardConfirmation(() => !form.state.isDefaultValue);
   const values = useSelector(form.store, (state) => state.values);
   const submitKey = hasActivePlanEnded(history, todayKey) ? 'profile.plan.startNew' : 'common.save';

@@ -17,7 +17,13 @@ import { useRepositoryQuery } from '../../hooks/useRepositoryQuery';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { loadDaySummary } from '../../store/trackingQueries';
 
-function BackfillEditor({ range, initialDay }: { range: DayRange; initialDay: DayKey }) {
+interface BackfillEditorProps {
+  range: DayRange;
+  initialDay: DayKey;
+  initialTriggerIds?: string[];
+}
+
+function BackfillEditor({ range, initialDay, initialTriggerIds }: BackfillEditorProps) {
   const { t } = useTranslation();
   const store = useAppStore();
   const navigation = useNavigation();
@@ -46,7 +52,13 @@ function BackfillEditor({ range, initialDay }: { range: DayRange; initialDay: Da
     }
   };
   return (
-    <BackfillForm day={day} range={range} onDayChange={setChosenDay} onSubmit={submitBackfill} />
+    <BackfillForm
+      day={day}
+      range={range}
+      initialTriggerIds={initialTriggerIds}
+      onDayChange={setChosenDay}
+      onSubmit={submitBackfill}
+    />
   );
 }
 
@@ -55,7 +67,13 @@ export function BackfillScreen({ navigation, route }: RootScreenProps<'Backfill'
   const { t } = useTranslation();
   const range = useAppState(getBackfillRange);
   if (range) {
-    return <BackfillEditor range={range} initialDay={route.params?.dayKey ?? range.endDay} />;
+    return (
+      <BackfillEditor
+        range={range}
+        initialDay={route.params?.dayKey ?? range.endDay}
+        initialTriggerIds={route.params?.triggerIds}
+      />
+    );
   }
   return (
     <ScreenFrame header={<ScreenHeader title={t('tracking.backfill.title')} />}>

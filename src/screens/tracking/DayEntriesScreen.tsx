@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { DayEntryList } from '../../components/entries/DayEntryList';
 import { DayMetricsCard } from '../../components/entries/DayMetricsCard';
 import { canBackfillDay } from '../../domain/backfill';
+import { listBackfillTriggerIds } from '../../domain/dayEntries';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStateQuery } from '../../hooks/useStateQuery';
@@ -51,7 +52,8 @@ export function DayEntriesScreen({ navigation, route }: RootScreenProps<'DayEntr
   const query = useStateQuery(
     useCallback((database, state) => loadDayDetail(database, state, dayKey), [dayKey]),
   );
-  const hasEntries = Boolean(query.data?.entries.length);
+  const entries = query.data?.entries ?? [];
+  const hasEntries = entries.length > 0;
 
   return (
     <ScreenFrame
@@ -62,7 +64,12 @@ export function DayEntriesScreen({ navigation, route }: RootScreenProps<'DayEntr
           <ActionButton
             label={t(`tracking.detail.${hasEntries ? 'replaceCount' : 'backfill'}`)}
             variant={hasEntries ? 'secondary' : 'primary'}
-            onPress={() => navigation.navigate('Backfill', { dayKey })}
+            onPress={() =>
+              navigation.navigate('Backfill', {
+                dayKey,
+                triggerIds: listBackfillTriggerIds(entries),
+              })
+            }
           />
         )
       }

@@ -59,6 +59,14 @@ test('keeping the goal of an ended plan is announced', async () => {
   expect(device.announcements).toEqual(['Saved']);
 });
 
+test('a stepper button announces the new number', async () => {
+  const { device } = await openProfile({}, 'Edit your plan');
+
+  await pressButton('Increase: Weeks from today');
+
+  expect(device.announcements).toEqual(['9']);
+});
+
 test('a failed read is announced', async () => {
   const { database, device } = await renderApp();
   database.shouldFail = () => true;

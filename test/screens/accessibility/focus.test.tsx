@@ -1,23 +1,28 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { ViewProps } from 'react-native';
 import type { TestServices } from '../../support/createTestServices';
+import { buildCigarette } from '../../support/entries';
 import { DISCARD_TITLE } from '../../support/messages';
 import { openProfile } from '../../support/openProfile';
-import { advanceTime, enterNumber, pressButton, renderApp } from '../../support/renderApp';
+import { advanceTime, enterNumber, openTab, pressButton, renderApp } from '../../support/renderApp';
 
 const LOG_BUTTON = '+1, log a cigarette';
 /** Longer than the delay of a focus request. */
 const FOCUS_TIMEOUT_MS = 500;
 
+/** `Pressable` passes its `aria-label` on as `accessibilityLabel`. */
+function getLabel({ props }: { props: ViewProps }): string | undefined {
+  return props['aria-label'] ?? props.accessibilityLabel;
+}
+
 async function expectFocusedLabel({ device }: TestServices, label: string): Promise<void> {
   await advanceTime(FOCUS_TIMEOUT_MS);
-  expect(device.focusedView).toHaveProperty(['props', 'aria-label'], label);
+  expect(getLabel(device.focusedView as unknown as { props: ViewProps })).toBe(label);
 }
 
 /** The labels that are not hidden from a screen reader, in the order of the view tree. */
-function listLabels(): string[] {
-  return screen
-    .getAllByLabelText(/./)
-    .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel) as string);
+function listLabels() {
+  return screen.getAllByLabelText(/./).map(getLabel);
 }
 
 describe('focus order', () => {
@@ -117,23 +122,44 @@ describe('the focus', () => {
     await expectFocusedLabel(services, DISCARD_TITLE);
   });
 
-  test('returns to the title of Today when a sheet closes', async () => {
+  test('returns to +1 when a sheet closes', async () => {
     const services = await renderApp();
     await pressButton(LOG_BUTTON);
     await advanceTime(FOCUS_TIMEOUT_MS);
 
     await pressButton('Skip');
 
-    await expectFocusedLabel(services, 'Good afternoon');
+    await expectFocusedLabel(services, LOG_BUTTON);
   });
 
-  test('returns to the title of Profile after Back', async () => {
+  test('returns to the pressed row after Back', async () => {
     const services = await openProfile({}, 'About and health notice');
     await advanceTime(FOCUS_TIMEOUT_MS);
 
     await pressButton('Back');
 
-    await expectFocusedLabel(services, 'Profile');
+    await expectFocusedLabel(services, 'About and health notice');
+  });
+
+  test('moves to the title on a second visit to a tab', async () => {
+    const services = await renderApp();
+    await pressButton(LOG_BUTTON);
+    await pressButton('Skip');
+    await openTab('Profile');
+
+    await openTab('Today');
+
+    await expectFocusedLabel(services, 'Good afternoon');
+  });
+
+  test('moves to the title when the pressed control is gone', async () => {
+    const services = await renderApp({ cigarettes: [buildCigarette('2026-03-10T09:00+01:00')] });
+    await pressButton(/^Your day/);
+    await pressButton(/^Cigarette,/);
+
+    await pressButton('Delete');
+
+    await expectFocusedLabel(services, 'Tuesday 10 March');
   });
 });
 

@@ -224,3 +224,12 @@ describe('pack form', () => {
     expect(screen.getByText(/^Enter a price from 0.01 to 100/)).toBeOnTheScreen();
   });
 });
+
+test('an unedited "Start from" follows the quota across midnight', async () => {
+  const services = await openProfile({ profile: { startDate: '2026-03-08' } }, 'Edit your plan');
+  await enterNumber('Weeks from today', 12);
+
+  await resumeAppAt(services, '2026-03-11T00:05+01:00');
+
+  expect(screen.getByLabelText('Type a number: Start from')).toHaveDisplayValue('19');
+});

@@ -110,6 +110,14 @@ describe('the Trigger sheet', () => {
     expect(screen.getByLabelText('1 of 20 today')).toBeOnTheScreen();
   });
 
+  test('closes on a short flick down', async () => {
+    await openTriggerSheet();
+    const flick = { translationY: 30, velocityY: 900 };
+    act(() => fireGestureHandler(getByGestureTestId('sheetDrag'), [flick]));
+    await advanceTime(0);
+    expect(screen.getByLabelText('1 of 20 today')).toBeOnTheScreen();
+  });
+
   test('saves several triggers', async () => {
     const { readEntries } = await openTriggerSheet();
     await pressControl('checkbox', 'Coffee');

@@ -48,6 +48,22 @@ test('a backfill from the detail of an unlogged day returns there with its count
   expect(getButton('12 cigarettes, Party · time unknown')).toBeOnTheScreen();
 });
 
+test('a corrected total keeps the triggers of a backfilled day', async () => {
+  const fields = { source: 'backfilled' as const, triggerIds: ['party'] };
+  await renderApp({
+    profile: { startDate: '2026-03-05' },
+    cigarettes: buildCigarettes(12, '2026-03-09T12:00+01:00', fields),
+  });
+  await openTab('Tracking');
+  await pressButton(/^Yesterday/);
+  await pressButton('Change the day’s total');
+
+  await saveCount(13);
+  await pressButton(/^Replace/);
+
+  expect(getButton('13 cigarettes, Party · time unknown')).toBeOnTheScreen();
+});
+
 test('0 records a smoke-free day, which saves 12.00', async () => {
   await openBackfill();
 
