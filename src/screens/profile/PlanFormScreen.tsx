@@ -5,14 +5,13 @@ import { ActionButton } from '../../components/common/ActionButton';
 import { Divider } from '../../components/common/Divider';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { StatusPill } from '../../components/common/StatusPill';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { useAppForm } from '../../components/common/useAppForm';
+import { LaterChangesNotice } from '../../components/profile/LaterChangesNotice';
 import { PauseCard } from '../../components/profile/PauseCard';
 import { PlanPreview } from '../../components/profile/PlanPreview';
 import { DAILY_COUNT_RANGE, PLAN_WEEKS_RANGE } from '../../domain/limits';
 import { getPlanFormDefaults, hasActivePlanEnded, planFormSchema } from '../../domain/planForm';
-import { isBeforeLatestChange } from '../../domain/planHistory';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -55,14 +54,7 @@ export function PlanFormScreen({ route }: RootScreenProps<'PlanForm'>) {
       header={<ScreenHeader title={t('profile.plan.title')} />}
       footer={<ActionButton label={t(submitKey)} onPress={() => form.handleSubmit()} />}
     >
-      {isBeforeLatestChange(history, todayKey) && (
-        <StatusPill
-          icon="time-outline"
-          tone="warning"
-          text={t('errors.rules.clockSetBack')}
-          isBanner
-        />
-      )}
+      <LaterChangesNotice />
       <SurfaceCard>
         <form.AppField name="baselinePerDay">
           {(field) => (
