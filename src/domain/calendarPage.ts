@@ -14,7 +14,14 @@ import { getIndexInWeek } from './weekdays';
 
 /** `noQuota` is a logged day before the first plan. An `inactive` day has nothing to open. */
 export type CalendarStatus =
-  'withinQuota' | 'smokeFree' | 'overQuota' | 'noQuota' | 'unlogged' | 'today' | 'inactive';
+  | 'withinQuota'
+  | 'smokeFree'
+  | 'overQuota'
+  | 'firstDay'
+  | 'noQuota'
+  | 'unlogged'
+  | 'today'
+  | 'inactive';
 
 export interface CalendarDay extends DaySummary {
   status: CalendarStatus;
@@ -60,6 +67,9 @@ function getCalendarStatus(day: DaySummary, todayKey: DayKey): CalendarStatus {
   }
   if (!day.isLogged) {
     return 'unlogged';
+  }
+  if (!day.isCompleted) {
+    return 'firstDay';
   }
   if (day.isSmokeFree) {
     return 'smokeFree';

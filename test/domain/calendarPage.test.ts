@@ -28,7 +28,7 @@ test('gives each day its status', () => {
   ).toEqual([
     'inactive',
     'noQuota',
-    'withinQuota',
+    'firstDay',
     'overQuota',
     'smokeFree',
     'withinQuota',

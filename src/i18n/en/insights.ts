@@ -43,6 +43,7 @@ export const insights = {
       withinQuota: '{{day}}, {{smoked}} of {{quota}}, within your goal',
       smokeFree: '{{day}}, smoke-free',
       overQuota: '{{day}}, {{smoked}} of {{quota}}, over your goal',
+      firstDay: '{{day}}, {{smoked}} logged, your first day',
       noQuota: '{{day}}, {{smoked}} logged, before your plan',
       unlogged: '{{day}}, not logged, catch up',
       today: '{{day}}, {{smoked}} of {{quota}} so far',

@@ -45,6 +45,7 @@ export const insights: typeof english = {
       withinQuota: '{{day}}, {{smoked}} sur {{quota}}, dans l’objectif',
       smokeFree: '{{day}}, sans cigarette',
       overQuota: '{{day}}, {{smoked}} sur {{quota}}, au-delà de l’objectif',
+      firstDay: '{{day}}, {{smoked}} au total, votre premier jour',
       noQuota: '{{day}}, {{smoked}} au total, avant votre programme',
       unlogged: '{{day}}, non noté, rattraper',
       today: '{{day}}, {{smoked}} sur {{quota}} pour l’instant',
