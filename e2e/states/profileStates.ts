@@ -75,6 +75,16 @@ export const PROFILE_STATES: ScreenState[] = [
       await app.page.getByText(app.t('errors.rules.clockSetBack')).waitFor();
     },
   },
+  {
+    name: 'profile-pack-saved-change',
+    query,
+    navigate: async (app) => {
+      await editPrice(app, '13');
+      await app.pressControl('common.save');
+      await app.pressControl('profile.pack.title');
+      await app.pressControl('profile.scope.saved.fromStart', 'radio');
+    },
+  },
   { name: 'profile-baseline', query, navigate: editBaseline },
   {
     name: 'profile-replan-offer',
