@@ -62,6 +62,8 @@ export const COLOR_TOKENS: Record<ThemeName, ColorTokens> = {
 
 // The colours below are the same in both themes.
 export const ACCENT_GRADIENT = ['#665CF5', '#4338CA'] as const;
+/** The background of a pill on `ACCENT_GRADIENT`. */
+export const ACCENT_PILL_COLOR = '#3A329E';
 export const ACCENT_SHADOW = '0px 8px 18px rgba(83, 72, 224, 0.28)';
 export const OVERLAY_SHADOW = '0px 10px 28px rgba(10, 10, 30, 0.24)';
 export const SCRIM_COLOR = 'rgba(8, 8, 22, 0.6)';

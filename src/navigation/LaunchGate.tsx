@@ -6,7 +6,7 @@ import { useBundledFonts } from '../hooks/useBundledFonts';
 import { launchApp } from '../store/lifecycleActions';
 import { AppNavigationContainer } from './AppNavigationContainer';
 
-/** Keeps the splash screen until the fonts and the data are ready. Today hides it for itself. */
+/** Keeps the splash screen until the fonts and the data are ready. `TodayScreen` hides it later. */
 export function LaunchGate() {
   const store = useAppStore();
   const areFontsReady = useBundledFonts();

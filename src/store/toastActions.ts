@@ -3,7 +3,7 @@ import { RuleError } from '../domain/RuleError';
 import { StorageError } from '../services/storage/StorageError';
 import type { AppStore, Toast } from './createAppStore';
 
-export const CONFIRMATION_TIMEOUT_MS = 3000;
+const CONFIRMATION_TIMEOUT_MS = 3000;
 const ERROR_TIMEOUT_MS = 6000;
 /** For a toast whose Undo restores deleted or replaced entries. */
 export const UNDO_TIMEOUT_MS = 8000;

@@ -1,5 +1,4 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import {
   ACCENT_GRADIENT,
   ACCENT_SHADOW,
@@ -10,6 +9,7 @@ import { BUTTON_HEIGHT, CORNER_RADII, SPACING_SCALE } from '../../constants/layo
 import { PINNED_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useColorTokens } from '../../hooks/useColorTokens';
+import { AccentFill } from './AccentFill';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { composeStyles } from './composeStyles';
@@ -58,14 +58,7 @@ export function ActionButton({
       aria-busy={isBusy}
       style={[composeStyles(styles, variant, isCompact ? 'compact' : 'regular'), shapeStyle, style]}
     >
-      {variant === 'primary' && (
-        <LinearGradient
-          colors={ACCENT_GRADIENT}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={[StyleSheet.absoluteFill, shapeStyle]}
-        />
-      )}
+      {variant === 'primary' && <AccentFill borderRadius={shapeStyle.borderRadius} />}
       <View style={styles.content}>
         {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
         {!isBusy && icon && <AppIcon name={icon} size={isCompact ? 16 : 20} color={color} />}

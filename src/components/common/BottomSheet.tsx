@@ -16,10 +16,10 @@ import {
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
+import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { AppText } from './AppText';
 import { FocusedHeading } from './FocusedHeading';
 import { FooterEdge } from './FooterEdge';
-import { useScrollOverflow } from './useScrollOverflow';
 
 const DISMISS_DISTANCE = 80;
 /** A flick counts as the distance that it would cover in this time. */

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACING_SCALE } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useCanFitEqualColumns } from '../../hooks/useCanFitEqualColumns';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { composeStyles } from './composeStyles';
-import { useCanFitEqualColumns } from './useCanFitEqualColumns';
+import { LabeledValueView } from './LabeledValueView';
 
 interface MetricRowProps {
   metrics: { label: string; value: string; color?: ColorName }[];
@@ -15,22 +15,23 @@ interface MetricRowProps {
 
 /** Figures side by side with dividers, or stacked with large text. Each reads as "label: value". */
 export function MetricRow({ metrics, valuePreset = 'heading' }: MetricRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isStacked = useIsLargeText();
   const canFitEqualColumns = useCanFitEqualColumns();
   const labels = metrics.map(({ label }) => label);
   const values = metrics.map(({ value }) => value);
-  const equal = canFitEqualColumns(labels, 'caption') && canFitEqualColumns(values, valuePreset);
+  const isEqual = canFitEqualColumns(labels, 'caption') && canFitEqualColumns(values, valuePreset);
   return (
     <View style={isStacked ? styles.column : styles.row}>
       {metrics.map(({ label, value, color }, metricIndex) => (
-        <View
+        <LabeledValueView
           key={label}
-          accessible
-          role="group"
-          aria-label={t('common.labeledValue', { label, value })}
-          style={!isStacked && composeStyles(styles, 'cell', { equal, divided: metricIndex > 0 })}
+          label={label}
+          value={value}
+          style={
+            !isStacked &&
+            composeStyles(styles, 'cell', { equal: isEqual, divided: metricIndex > 0 })
+          }
         >
           <AppText preset={valuePreset} color={color} isCentered>
             {value}
@@ -38,7 +39,7 @@ export function MetricRow({ metrics, valuePreset = 'heading' }: MetricRowProps) 
           <AppText preset="caption" color="textSecondary" isCentered>
             {label}
           </AppText>
-        </View>
+        </LabeledValueView>
       ))}
     </View>
   );

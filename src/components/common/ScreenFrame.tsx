@@ -3,10 +3,10 @@ import { use, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SPACING_SCALE } from '../../constants/layout';
+import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { FooterEdge } from './FooterEdge';
 import { TabScrollReset } from './TabScrollReset';
 import { UndoToastSlot } from './UndoToastSlot';
-import { useScrollOverflow } from './useScrollOverflow';
 
 interface ScreenFrameProps {
   /** Pinned above the content. */

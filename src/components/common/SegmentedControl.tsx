@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useCanFitEqualColumns } from '../../hooks/useCanFitEqualColumns';
 import { AppText } from './AppText';
 import { composeStyles } from './composeStyles';
 import { PressableControl } from './PressableControl';
-import { useCanFitEqualColumns } from './useCanFitEqualColumns';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -22,24 +22,24 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const canFitEqualColumns = useCanFitEqualColumns();
-  const equal = canFitEqualColumns(
+  const isEqual = canFitEqualColumns(
     options.map(({ label }) => label),
     'label',
   );
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
-        const selected = option.value === value;
+        const isSelected = option.value === value;
         return (
           <PressableControl
             key={option.value}
             role="radio"
-            aria-checked={selected}
+            aria-checked={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
-            style={composeStyles(styles, 'segment', { equal, selected })}
+            style={composeStyles(styles, 'segment', { equal: isEqual, selected: isSelected })}
           >
-            <AppText preset="label" color={selected ? 'onPrimary' : 'textSecondary'} isCentered>
+            <AppText preset="label" color={isSelected ? 'onPrimary' : 'textSecondary'} isCentered>
               {option.label}
             </AppText>
           </PressableControl>

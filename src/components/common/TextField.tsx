@@ -26,21 +26,21 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const colors = useColorTokens();
-  const [focused, setFocused] = useState(false);
-  const invalid = errorMessage !== undefined;
+  const [isFocused, setIsFocused] = useState(false);
+  const isInvalid = errorMessage !== undefined;
   return (
     <View style={styles.field}>
       <AppText preset="bodyStrong" aria-hidden>
         {label}
       </AppText>
-      <View style={composeStyles(styles, 'frame', { focused, invalid })}>
+      <View style={composeStyles(styles, 'frame', { focused: isFocused, invalid: isInvalid })}>
         <TextInput
           {...inputProps}
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.chartPrimary}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={composeStyles(styles, 'input', { multiline: inputProps.multiline })}
         />
         {suffix !== undefined && (

@@ -8,8 +8,8 @@ export function isLongUndoToast({ timeoutMs }: Toast): boolean {
 }
 
 /**
- * Draws a long Undo toast at the bottom of a screen's content. It stays while the user carries on,
- * so it must leave the header, the figures under it and the footer free.
+ * Draws a long Undo toast at the bottom of a screen's content. It stays during other input,
+ * so it must not cover the header, the figures under it or the footer.
  */
 export function UndoToastSlot({ bottomInset }: { bottomInset: number }) {
   const toast = useAppState(({ toast }) => (toast && isLongUndoToast(toast) ? toast : null));

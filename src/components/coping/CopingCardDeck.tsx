@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CRAVING_COLORS } from '../../constants/colors';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
-import { getCopingPlanSource, listCopingCards, type CopingCard } from '../../domain/coping';
+import { listCopingCards, type CopingCard } from '../../domain/coping';
 import { rankTriggers } from '../../domain/triggers';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLabeledTriggers } from '../../hooks/useLabeledTriggers';
 import { useRepositoryQuery } from '../../hooks/useRepositoryQuery';
-import { getCopingPlanText } from '../../i18n/getCopingPlanText';
+import { getCopingPlanHeading, getCopingPlanText } from '../../i18n/getCopingPlanText';
 import { loadTriggerCountsNearTime } from '../../store/insightsQueries';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
@@ -28,9 +28,7 @@ function getCardContent(card: CopingCard, t: TFunction): CardContent {
     case 'plan':
       return {
         icon: getTriggerIcon(card.trigger),
-        heading: t(`coping.plans.heading.${getCopingPlanSource(card.trigger)}`, {
-          trigger: card.trigger.label,
-        }),
+        heading: getCopingPlanHeading(card.trigger, t),
         text: getCopingPlanText(card.trigger, t),
       };
     case 'reason':

@@ -5,6 +5,7 @@ import { SKIP_REASONS } from '../../domain/history/planImport';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ImportPreview } from '../../store/historyTransferActions';
 import { AppText } from '../common/AppText';
+import { LabeledValueView } from '../common/LabeledValueView';
 import { ListCard } from '../common/ListCard';
 import { SectionTitle } from '../common/SectionTitle';
 
@@ -28,17 +29,12 @@ export function SkippedRows({ preview: { skippedCounts, history } }: { preview: 
           const quotedRows = reason === 'unreadable' ? history.unreadableRows : [];
           return (
             <View key={reason} style={styles.reason}>
-              <View
-                accessible
-                role="group"
-                aria-label={t('common.labeledValue', { label, value })}
-                style={styles.count}
-              >
+              <LabeledValueView label={label} value={value} style={styles.count}>
                 <AppText preset="label">{label}</AppText>
                 <AppText color="textSecondary" style={styles.value}>
                   {value}
                 </AppText>
-              </View>
+              </LabeledValueView>
               {quotedRows.slice(0, MAX_QUOTED_ROWS).map((row) => (
                 <AppText key={row.rowNumber} preset="caption" color="textSecondary">
                   {t('importer.skipped.unreadableRow', { ...row })}

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
 import { listFeaturedMilestones, type Milestone } from '../../domain/milestones';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { TextLink } from '../common/TextLink';
 import { MilestoneItem } from './MilestoneItem';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export function FeaturedMilestones({ milestones }: { milestones: Milestone[] }) {
   const { t } = useTranslation();

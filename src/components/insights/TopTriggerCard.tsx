@@ -2,17 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
-import {
-  getCopingPlanSource,
-  listFrequentTriggers,
-  MIN_TRIGGER_COUNT,
-  TRIGGER_DAY_COUNT,
-} from '../../domain/coping';
+import { listFrequentTriggers, MIN_TRIGGER_COUNT, TRIGGER_DAY_COUNT } from '../../domain/coping';
 import { rankTriggers, type LabeledTrigger, type TriggerCounts } from '../../domain/triggers';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLabeledTriggers } from '../../hooks/useLabeledTriggers';
-import { getCopingPlanText } from '../../i18n/getCopingPlanText';
+import { getCopingPlanHeading, getCopingPlanText } from '../../i18n/getCopingPlanText';
 import { AppText } from '../common/AppText';
 import { IconParagraph } from '../common/IconParagraph';
 import { SurfaceCard } from '../common/SurfaceCard';
@@ -26,9 +21,7 @@ function TriggerPlan({ trigger }: { trigger: LabeledTrigger }) {
     <>
       <IconParagraph
         icon={getTriggerIcon(trigger)}
-        title={t(`coping.plans.heading.${getCopingPlanSource(trigger)}`, {
-          trigger: trigger.label,
-        })}
+        title={getCopingPlanHeading(trigger, t)}
         body={t('insights.topTrigger.subtitle', { count: TRIGGER_DAY_COUNT })}
       />
       <View style={styles.plan}>

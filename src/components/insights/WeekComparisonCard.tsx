@@ -1,13 +1,13 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ACCENT_GRADIENT, ACCENT_SHADOW, CRAVING_COLORS } from '../../constants/colors';
+import { ACCENT_GRADIENT, ACCENT_SHADOW, ACCENT_PILL_COLOR } from '../../constants/colors';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
 import { MIN_COMPLETED_DAY_COUNT, type WeekComparison } from '../../domain/weekComparison';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { AccentFill } from '../common/AccentFill';
 import { AppText } from '../common/AppText';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 function useComparisonTexts(comparison: WeekComparison): { headline: string; detail: string } {
   const { t } = useTranslation();
@@ -50,12 +50,7 @@ export function WeekComparisonCard({ comparison }: { comparison: WeekComparison 
   const { average, previousAverage, resistedCount, savedCents } = comparison;
   return (
     <View style={styles.card}>
-      <LinearGradient
-        colors={ACCENT_GRADIENT}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.gradient}
-      />
+      <AccentFill borderRadius={CORNER_RADII.card} />
       <AppText role="heading" preset="overline" color="onAccent">
         {t('insights.week.title')}
       </AppText>
@@ -97,7 +92,6 @@ const styles = StyleSheet.create({
     backgroundColor: ACCENT_GRADIENT[1],
     boxShadow: ACCENT_SHADOW,
   },
-  gradient: { position: 'absolute', inset: 0, borderRadius: CORNER_RADII.card },
   pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING_SCALE.sm },
   pill: {
     maxWidth: '100%',
@@ -105,6 +99,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING_SCALE.md,
     paddingVertical: 5,
     borderRadius: CORNER_RADII.control,
-    backgroundColor: CRAVING_COLORS.backgroundGradient[0],
+    backgroundColor: ACCENT_PILL_COLOR,
   },
 });

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { planFormSchema, previewQuotas, type PlanFormValues } from '../../domain/planForm';
 import { findRunningPause } from '../../domain/planPause';
 import { useQuotaHistory } from '../../hooks/useQuotaHistory';
+import { NoteText } from '../common/NoteText';
 import { SectionTitle } from '../common/SectionTitle';
 import { QuotaPreview } from '../plan/QuotaPreview';
-import { NoteText } from './NoteText';
 
 /** What saving `values` would do. Nothing is shown while they are invalid. */
 export function PlanPreview({ values }: { values: PlanFormValues }) {

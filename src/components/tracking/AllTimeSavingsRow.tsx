@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStateQuery } from '../../hooks/useStateQuery';
 import { loadAllTimeSavingsCents } from '../../store/trackingQueries';
 import { AppText } from '../common/AppText';
+import { LabeledValueView } from '../common/LabeledValueView';
 import { TextLink } from '../common/TextLink';
 
 export const AllTimeSavingsRow = memo(function AllTimeSavingsRow() {
@@ -21,19 +21,14 @@ export const AllTimeSavingsRow = memo(function AllTimeSavingsRow() {
   }
   const value = query.data === undefined ? '…' : formatMoney(query.data);
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('common.labeledValue', { label, value })}
-      style={styles.row}
-    >
+    <LabeledValueView label={label} value={value} style={styles.row}>
       <AppText preset="captionStrong" color="success">
         {label}
       </AppText>
       <AppText preset="bodyStrong" color="success">
         {value}
       </AppText>
-    </View>
+    </LabeledValueView>
   );
 });
 

@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { CardSegment } from '../common/CardSegment';
 import { IconTile } from '../common/IconTile';
+import { LabeledValueView } from '../common/LabeledValueView';
 import { getTriggerIcon } from '../triggers/getTriggerIcon';
 
 /** The top of the ranking card, or the whole card with a hint when no cigarette is tagged. */
@@ -42,13 +43,9 @@ export function RankingRow({ rank, isLast }: { rank: RankedTrigger; isLast: bool
   const shareText = formatPercent(share);
   return (
     <CardSegment isLast={isLast}>
-      <View
-        accessible
-        role="group"
-        aria-label={t('common.labeledValue', {
-          label: trigger.label,
-          value: `${t('tracking.day.smoked', { count })}, ${shareText}`,
-        })}
+      <LabeledValueView
+        label={trigger.label}
+        value={`${t('tracking.day.smoked', { count })}, ${shareText}`}
         style={styles.row}
       >
         <IconTile icon={getTriggerIcon(trigger)} />
@@ -63,7 +60,7 @@ export function RankingRow({ rank, isLast }: { rank: RankedTrigger; isLast: bool
             <View style={[styles.bar, { width: `${share}%` }]} />
           </View>
         </View>
-      </View>
+      </LabeledValueView>
     </CardSegment>
   );
 }

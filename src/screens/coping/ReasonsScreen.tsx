@@ -4,6 +4,7 @@ import { AppText } from '../../components/common/AppText';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
+import { NoteText } from '../../components/common/NoteText';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { MAX_REASON_COUNT } from '../../domain/limits';
@@ -48,11 +49,7 @@ export function ReasonsScreen({ navigation }: RootScreenProps<'Reasons'>) {
           </ListCard>
         </>
       )}
-      {isFull && (
-        <AppText preset="caption" color="textSecondary">
-          {t('coping.reasons.limit')}
-        </AppText>
-      )}
+      {isFull && <NoteText text={t('coping.reasons.limit')} />}
     </ScreenFrame>
   );
 }

@@ -34,7 +34,7 @@ function Acknowledgement({ onDone }: { onDone: () => void }) {
 }
 
 /** The timer, then the outcomes. Each mount starts a new timer. */
-function CravingSession({ onResisted }: { onResisted: () => void }) {
+function CravingTimerFlow({ onResisted }: { onResisted: () => void }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const confirmCigarette = useCigaretteConfirmation(useCloseScreen());
@@ -118,7 +118,7 @@ export function CravingScreen({ navigation, route }: RootScreenProps<'Craving'>)
   return route.params?.hasResisted ? (
     <Acknowledgement onDone={() => navigation.goBack()} />
   ) : (
-    <CravingSession onResisted={showAcknowledgement} />
+    <CravingTimerFlow onResisted={showAcknowledgement} />
   );
 }
 

@@ -1,13 +1,13 @@
 import { useSelector } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/common/ActionButton';
+import { NoteText } from '../../components/common/NoteText';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { useAppForm } from '../../components/common/useAppForm';
 import { EditScopeCard } from '../../components/profile/EditScopeCard';
 import { LaterChangesNotice } from '../../components/profile/LaterChangesNotice';
-import { NoteText } from '../../components/profile/NoteText';
 import { SavingsHistory } from '../../components/profile/SavingsHistory';
 import { useSavingsLabels } from '../../components/profile/useSavingsLabels';
 import { BASELINE_RANGE } from '../../domain/limits';

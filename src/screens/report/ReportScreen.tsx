@@ -4,6 +4,7 @@ import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
+import { NoteText } from '../../components/common/NoteText';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionTitle } from '../../components/common/SectionTitle';
@@ -55,9 +56,7 @@ export function ReportScreen() {
           <ListRow key={name} icon={icon} title={t(`report.${name}.title`)} />
         ))}
       </ListCard>
-      <AppText preset="caption" color="textSecondary">
-        {t('report.screen.excluded')}
-      </AppText>
+      <NoteText text={t('report.screen.excluded')} />
     </ScreenFrame>
   );
 }

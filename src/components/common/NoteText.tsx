@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 /** A caption between two cards. */
 export function NoteText({ text }: { text: string }) {

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { CONTENT_COLUMN, SCREEN_GUTTER, SPACING_SCALE } from '../../constants/layout';
-import { TEXT_PRESETS, type TextPreset } from '../../constants/typography';
+import { CONTENT_COLUMN, SCREEN_GUTTER, SPACING_SCALE } from '../constants/layout';
+import { TEXT_PRESETS, type TextPreset } from '../constants/typography';
 
 /** The average width of a character of the app's font, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.55;
