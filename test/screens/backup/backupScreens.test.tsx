@@ -64,6 +64,12 @@ describe('backup', () => {
       expect(shareSpy).toHaveBeenCalledTimes(1);
     });
 
+    test('disables the way to a restore', async () => {
+      await startPendingBackup();
+
+      expect(screen.getByRole('button', { name: /^Restore a backup/ })).toBeDisabled();
+    });
+
     test('stays on screen and busy after Back', async () => {
       await startPendingBackup();
 

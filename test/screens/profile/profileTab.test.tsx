@@ -1,8 +1,18 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { updateRows } from '../../../src/services/storage/statements';
 import { insertCustomTriggers } from '../../support/customTriggers';
 import { openProfile } from '../../support/openProfile';
 import { enterText, openTab, pressButton, pressControl, restartApp } from '../../support/renderApp';
+
+test('a press on the selected tab scrolls it to the top', async () => {
+  await openProfile();
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await openTab('Profile');
+
+  expect(scrollTo.mock.calls).toEqual([[{ y: 0, animated: true }]]);
+});
 
 describe('rows', () => {
   test('the backup row shows the local day of the last backup', async () => {
