@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
-import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
+import { PINNED_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { AppText } from '../common/AppText';
 
-/** The values of the touched day, over the header of the card, where the finger does not hide them. */
+/** The values of the touched day, over the header of the chart, where the finger does not hide them. */
 export function ChartTooltip({ title, text }: { title: string; text: string }) {
   const styles = useStyles();
-  const textProps = { color: 'surface', maxFontSizeMultiplier: FIXED_SHAPE_FONT_SCALE } as const;
+  const textProps = { color: 'surface', maxFontSizeMultiplier: PINNED_FONT_SCALE } as const;
   return (
     <View style={styles.tooltip}>
       <AppText preset="caption" {...textProps}>
@@ -23,11 +23,11 @@ export function ChartTooltip({ title, text }: { title: string; text: string }) {
 const useStyles = createThemedStyles((colors) => ({
   tooltip: {
     position: 'absolute',
-    top: SPACING_SCALE.sm,
-    left: SPACING_SCALE.sm,
-    right: SPACING_SCALE.sm,
+    width: '100%',
+    minHeight: '100%',
+    justifyContent: 'center',
     paddingHorizontal: SPACING_SCALE.md,
-    paddingVertical: 7,
+    paddingVertical: SPACING_SCALE.xs,
     borderRadius: CORNER_RADII.tile,
     backgroundColor: colors.text,
     pointerEvents: 'none',

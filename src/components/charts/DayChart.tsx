@@ -18,6 +18,8 @@ import { ChartTouchArea } from './ChartTouchArea';
 const GROW_DURATION_MS = 350;
 
 interface DayChartProps {
+  /** A `ChartHeader`, which the tooltip covers. */
+  header: ReactNode;
   accessibilityLabel: string;
   days: DaySummary[];
   /** The values of a logged day, in words. */
@@ -61,10 +63,7 @@ function useDaySelection({ days, describeDay }: DayChartProps) {
   };
 }
 
-/**
- * The axes, the grid, the gap markers and the tooltip of a chart with one slot per day. Render it
- * directly in a `ChartCard`, which positions the tooltip.
- */
+/** The header, the axes, the grid, the gap markers and the tooltip of a chart with one slot per day. */
 export function DayChart(props: DayChartProps) {
   const { accessibilityLabel, days, height, ticks, formatTick = String, renderSeries } = props;
   const { t } = useTranslation();
@@ -75,7 +74,11 @@ export function DayChart(props: DayChartProps) {
   const isGap = days.map(({ isLogged }) => !isLogged);
 
   return (
-    <>
+    <View style={styles.container}>
+      <View style={styles.tooltipArea}>
+        <View style={styles.header}>{props.header}</View>
+        {selectedIndex !== null && <ChartTooltip title={label} text={value} />}
+      </View>
       <View style={styles.chart}>
         <ValueAxis labels={ticks.map(formatTick)} height={height} />
         <View
@@ -112,12 +115,15 @@ export function DayChart(props: DayChartProps) {
           <DayAxis dayKeys={days.map(({ dayKey }) => dayKey)} />
         </View>
       </View>
-      {selectedIndex !== null && <ChartTooltip title={label} text={value} />}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: SPACING_SCALE.sm },
+  // The tooltip fills this area, which extends past the header.
+  tooltipArea: { margin: -SPACING_SCALE.sm, marginBottom: -SPACING_SCALE.xs },
+  header: { padding: SPACING_SCALE.sm, paddingBottom: SPACING_SCALE.xs },
   chart: { flexDirection: 'row', gap: SPACING_SCALE.xs },
   plot: { flex: 1 },
 });

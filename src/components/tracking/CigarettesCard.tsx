@@ -3,10 +3,11 @@ import { Path } from 'react-native-svg';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { TrackingOverview } from '../../store/trackingQueries';
-import { ChartCard } from '../charts/ChartCard';
+import { ChartHeader } from '../charts/ChartHeader';
 import { buildBarsPath, buildStepPath } from '../charts/chartPaths';
 import { listAxisTicks } from '../charts/chartScale';
 import { DayChart } from '../charts/DayChart';
+import { SurfaceCard } from '../common/SurfaceCard';
 import { CigaretteLegend } from './CigaretteLegend';
 import { describeSmokedCount } from './smokedCountText';
 
@@ -32,13 +33,16 @@ export function CigarettesCard({ overview: { days, totals } }: { overview: Track
   }
 
   return (
-    <ChartCard
-      title={t('tracking.cigarettes.title')}
-      value={formatDecimal(dailyAverage ?? smokedCount, 2)}
-      unit={t(`tracking.cigarettes.${dailyAverage === null ? 'totalUnit' : 'averageUnit'}`)}
-      summary={buildSummary()}
-    >
+    <SurfaceCard>
       <DayChart
+        header={
+          <ChartHeader
+            title={t('tracking.cigarettes.title')}
+            value={formatDecimal(dailyAverage ?? smokedCount, 2)}
+            unit={t(`tracking.cigarettes.${dailyAverage === null ? 'totalUnit' : 'averageUnit'}`)}
+            summary={buildSummary()}
+          />
+        }
         accessibilityLabel={t('tracking.cigarettes.chartLabel')}
         days={days}
         height={132}
@@ -59,6 +63,6 @@ export function CigarettesCard({ overview: { days, totals } }: { overview: Track
         )}
       />
       <CigaretteLegend />
-    </ChartCard>
+    </SurfaceCard>
   );
 }

@@ -3,10 +3,11 @@ import { Path } from 'react-native-svg';
 import type { DaySummary } from '../../domain/daySummary';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import type { TrackingOverview } from '../../store/trackingQueries';
-import { ChartCard } from '../charts/ChartCard';
+import { ChartHeader } from '../charts/ChartHeader';
 import { buildBarsPath } from '../charts/chartPaths';
 import { listAxisTicks } from '../charts/chartScale';
 import { DayChart } from '../charts/DayChart';
+import { SurfaceCard } from '../common/SurfaceCard';
 
 type OutcomeCounts = Pick<DaySummary, 'resistedCount' | 'smokedCravingCount'>;
 
@@ -24,12 +25,15 @@ export function CravingsCard({ overview: { days, totals } }: { overview: Trackin
         });
 
   return (
-    <ChartCard
-      title={t('tracking.cravings.title')}
-      value={String(totals.resistedCount)}
-      summary={describeOutcomes(totals)}
-    >
+    <SurfaceCard>
       <DayChart
+        header={
+          <ChartHeader
+            title={t('tracking.cravings.title')}
+            value={String(totals.resistedCount)}
+            summary={describeOutcomes(totals)}
+          />
+        }
         accessibilityLabel={t('tracking.cravings.chartLabel')}
         days={days}
         height={76}
@@ -37,6 +41,6 @@ export function CravingsCard({ overview: { days, totals } }: { overview: Trackin
         describeDay={describeOutcomes}
         renderSeries={(scale) => <Path d={buildBarsPath(scale, counts)} fill={chartSuccess} />}
       />
-    </ChartCard>
+    </SurfaceCard>
   );
 }

@@ -4,10 +4,11 @@ import { listCumulativeSavingsCents } from '../../domain/rangeTotals';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { TrackingOverview } from '../../store/trackingQueries';
-import { ChartCard } from '../charts/ChartCard';
+import { ChartHeader } from '../charts/ChartHeader';
 import { buildAreaPath, buildLinePath } from '../charts/chartPaths';
 import { listAxisTicks, type ChartScale } from '../charts/chartScale';
 import { DayChart } from '../charts/DayChart';
+import { SurfaceCard } from '../common/SurfaceCard';
 import { AllTimeSavingsRow } from './AllTimeSavingsRow';
 
 const CENTS_PER_UNIT = 100;
@@ -47,20 +48,23 @@ export function SavingsCard({ overview }: { overview: TrackingOverview }) {
   );
 
   return (
-    <ChartCard
-      title={t('tracking.savings.title')}
-      value={formatMoney(totals.savedCents)}
-      valueColor="success"
-      summary={
-        totals.avoidedCount === 0
-          ? t('tracking.savings.none')
-          : t('tracking.savings.summary', {
-              count: totals.avoidedCount,
-              total: formatDecimal(totals.avoidedCount),
-            })
-      }
-    >
+    <SurfaceCard>
       <DayChart
+        header={
+          <ChartHeader
+            title={t('tracking.savings.title')}
+            value={formatMoney(totals.savedCents)}
+            valueColor="success"
+            summary={
+              totals.avoidedCount === 0
+                ? t('tracking.savings.none')
+                : t('tracking.savings.summary', {
+                    count: totals.avoidedCount,
+                    total: formatDecimal(totals.avoidedCount),
+                  })
+            }
+          />
+        }
         accessibilityLabel={t('tracking.savings.chartLabel')}
         days={days}
         height={96}
@@ -75,6 +79,6 @@ export function SavingsCard({ overview }: { overview: TrackingOverview }) {
         renderSeries={renderSeries}
       />
       <AllTimeSavingsRow />
-    </ChartCard>
+    </SurfaceCard>
   );
 }
