@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   pill: {
     gap: 6,
-    paddingHorizontal: SPACING_SCALE.md,
+    paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: CORNER_RADII.control,
   },

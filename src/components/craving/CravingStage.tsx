@@ -19,14 +19,16 @@ interface CravingStageProps {
 /** The layout of one stage of the craving screen. */
 export function CravingStage({ title, subtitle, icon, children }: CravingStageProps) {
   const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const circleSize = Math.min(264, height * (isShortWindow ? 0.22 : 0.28));
   // The breathing stage needs the height for its coping card.
-  const hasSubtitle = !useIsShortWindow() || icon !== undefined;
+  const hasSubtitle = !isShortWindow || icon !== undefined;
   return (
     <FadeInView style={[styles.stage, icon && styles.centered]}>
       {icon && (
         <View style={styles.illustration}>
-          <HaloCircle size={Math.min(264, height * 0.28)}>
-            <AppIcon name={icon} size={56} color="onBright" />
+          <HaloCircle size={circleSize}>
+            <AppIcon name={icon} size={isShortWindow ? 40 : 56} color="onBright" />
           </HaloCircle>
         </View>
       )}

@@ -5,6 +5,7 @@ import { CORNER_RADII, SPACING_SCALE } from '../../constants/layout';
 import { FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
 import { MIN_COMPLETED_DAY_COUNT, type WeekComparison } from '../../domain/weekComparison';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AccentFill } from '../common/AccentFill';
 import { AppText } from '../common/AppText';
@@ -35,7 +36,7 @@ function useComparisonTexts(comparison: WeekComparison): { headline: string; det
 function TotalPill({ text }: { text: string }) {
   return (
     <View style={styles.pill}>
-      <AppText preset="captionStrong" color="onAccent">
+      <AppText preset="captionStrong" color="onAccent" isCentered>
         {text}
       </AppText>
     </View>
@@ -46,6 +47,7 @@ export function WeekComparisonCard({ comparison }: { comparison: WeekComparison 
   const { t } = useTranslation();
   const { formatDecimal, formatMoney } = useFormatters();
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const { headline, detail } = useComparisonTexts(comparison);
   const { average, previousAverage, resistedCount, savedCents } = comparison;
   return (
@@ -67,7 +69,7 @@ export function WeekComparisonCard({ comparison }: { comparison: WeekComparison 
           {t('insights.week.previous', { average: formatDecimal(previousAverage, 2) })}
         </AppText>
       )}
-      <View style={styles.pills}>
+      <View style={[styles.pills, isLargeText && styles.wrapping]}>
         {resistedCount > 0 && (
           <TotalPill
             text={t('insights.totals.resistedCount', {
@@ -87,16 +89,20 @@ export function WeekComparisonCard({ comparison }: { comparison: WeekComparison 
 const styles = StyleSheet.create({
   card: {
     gap: 2,
-    padding: SPACING_SCALE.xl,
+    paddingHorizontal: SPACING_SCALE.lg,
+    paddingVertical: SPACING_SCALE.xl,
     borderRadius: CORNER_RADII.card,
     backgroundColor: ACCENT_GRADIENT[1],
     boxShadow: ACCENT_SHADOW,
   },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING_SCALE.sm },
+  pills: { flexDirection: 'row', columnGap: 6 },
+  wrapping: { flexWrap: 'wrap' },
   pill: {
+    flexShrink: 1,
+    justifyContent: 'center',
     maxWidth: '100%',
     marginTop: SPACING_SCALE.sm,
-    paddingHorizontal: SPACING_SCALE.md,
+    paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: CORNER_RADII.control,
     backgroundColor: ACCENT_PILL_COLOR,

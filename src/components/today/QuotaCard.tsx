@@ -5,6 +5,7 @@ import { SPACING_SCALE } from '../../constants/layout';
 import { isOverQuota } from '../../domain/daySummary';
 import { isZeroQuotaMet } from '../../domain/todayProgress';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { TodayOverview } from '../../store/todayQueries';
 import { Divider } from '../common/Divider';
 import { MetricRow } from '../common/MetricRow';
@@ -16,10 +17,11 @@ import { TimeSincePill } from './TimeSincePill';
 export const QuotaCard = memo(function QuotaCard({ overview }: { overview: TodayOverview }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const isShortWindow = useIsShortWindow();
   const { quota, tomorrowQuota, lastSmokedAt } = overview;
   const { smokedCount, savedCents, resistedCount } = overview.summary;
   return (
-    <SurfaceCard style={styles.card}>
+    <SurfaceCard style={isShortWindow ? styles.compactCard : styles.card}>
       <QuotaRing smokedCount={smokedCount} quota={quota} />
       <View style={styles.statuses}>
         {isOverQuota(overview.summary) && (
@@ -30,7 +32,7 @@ export const QuotaCard = memo(function QuotaCard({ overview }: { overview: Today
         )}
         {lastSmokedAt !== null && <TimeSincePill lastSmokedAt={lastSmokedAt} />}
       </View>
-      <Divider />
+      {!isShortWindow && <Divider />}
       <MetricRow
         metrics={[
           { label: t('common.tomorrow'), value: String(tomorrowQuota) },
@@ -44,5 +46,11 @@ export const QuotaCard = memo(function QuotaCard({ overview }: { overview: Today
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingTop: SPACING_SCALE.xxl, gap: 14 },
+  compactCard: {
+    alignItems: 'center',
+    paddingVertical: SPACING_SCALE.md,
+    paddingHorizontal: SPACING_SCALE.xs,
+    gap: SPACING_SCALE.sm,
+  },
   statuses: { alignSelf: 'stretch', alignItems: 'center', gap: 6 },
 });

@@ -7,7 +7,9 @@ import { AppText } from '../common/AppText';
 import { RingGraphic } from './RingGraphic';
 
 const SIZE = 208;
-const SHORT_WINDOW_SIZE = 164;
+const SHORT_WINDOW_SIZE = 152;
+/** A long count and a small ring each take the count one size down. */
+const COUNT_PRESETS = ['display', 'numeral', 'title'] as const;
 
 export function QuotaRing({ smokedCount, quota }: { smokedCount: number; quota: number }) {
   const { t } = useTranslation();
@@ -26,7 +28,7 @@ export function QuotaRing({ smokedCount, quota }: { smokedCount: number; quota: 
       <RingGraphic smokedCount={deferredCount} quota={quota} size={size} />
       <View style={styles.count}>
         <AppText
-          preset={isLongCount || isShortWindow ? 'numeral' : 'display'}
+          preset={COUNT_PRESETS[Number(isLongCount) + Number(isShortWindow)]}
           maxFontSizeMultiplier={1}
         >
           {smokedCount}

@@ -30,7 +30,7 @@ export function TodayActions() {
           label={t('today.startCraving')}
           icon={isShortWindow ? undefined : 'timer-outline'}
           onPress={() => navigation.navigate('Craving')}
-          style={styles.cravingButton}
+          style={[styles.cravingButton, !isShortWindow && styles.tallButton]}
         />
         <PressableControl
           accessibilityLabel={t('today.logCigarette')}
@@ -52,7 +52,8 @@ export function TodayActions() {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: SPACING_SCALE.md },
-  cravingButton: { flex: 1, minHeight: 64 },
+  cravingButton: { flex: 1 },
+  tallButton: { minHeight: 64 },
   logButton: {
     width: '24%',
     alignItems: 'center',

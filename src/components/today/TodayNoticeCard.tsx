@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING_SCALE } from '../../constants/layout';
 import type { DayKey } from '../../domain/model';
 import type { TodayNotice } from '../../domain/todayNotice';
 import { useAppStore } from '../../hooks/useAppStore';
+import type { ActionHandler } from '../../hooks/useGuardedAction';
 import { acceptPauseOffer, dismissPaceOffer, keepPlanTarget } from '../../store/noticeActions';
 import { showToast } from '../../store/toastActions';
 import { ActionButton } from '../common/ActionButton';
@@ -12,6 +15,10 @@ import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { TextLink } from '../common/TextLink';
+
+function NoticeButton(props: { label: string; onPress: ActionHandler }) {
+  return <ActionButton {...props} variant="secondary" isCompact style={styles.button} />;
+}
 
 function PlanEndedCard({ quota }: { quota: number }) {
   const { t } = useTranslation();
@@ -26,19 +33,15 @@ function PlanEndedCard({ quota }: { quota: number }) {
         body={t('today.planEnded.body', { count: quota })}
       />
       <ButtonRow>
-        <ActionButton
+        <NoticeButton
           label={t('today.planEnded.keepTarget')}
-          variant="secondary"
-          isCompact
           onPress={async () => {
             await keepPlanTarget(store);
             showToast(store, 'common.saved');
           }}
         />
-        <ActionButton
+        <NoticeButton
           label={t('today.planEnded.newPlan')}
-          variant="secondary"
-          isCompact
           onPress={() => navigation.navigate('PlanForm')}
         />
       </ButtonRow>
@@ -58,19 +61,15 @@ function SlowerPaceCard() {
         body={t('today.slowerPace.body')}
       />
       <ButtonRow>
-        <ActionButton
+        <NoticeButton
           label={t('today.slowerPace.pause')}
-          variant="secondary"
-          isCompact
           onPress={async () => {
             await acceptPauseOffer(store);
             showToast(store, 'today.slowerPace.paused');
           }}
         />
-        <ActionButton
+        <NoticeButton
           label={t('today.slowerPace.replan')}
-          variant="secondary"
-          isCompact
           onPress={async () => {
             await dismissPaceOffer(store);
             navigation.navigate('PlanForm');
@@ -115,3 +114,5 @@ export function TodayNoticeCard({ notice, quota }: { notice: TodayNotice; quota:
       return <UnloggedDaysCard dayKeys={notice.dayKeys} />;
   }
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING_SCALE.sm } });

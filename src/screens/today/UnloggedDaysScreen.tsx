@@ -55,7 +55,8 @@ export function UnloggedDaysScreen({ navigation, route }: RootScreenProps<'Unlog
           <ListRow
             key={dayKey}
             title={formatLongDay(dayKey)}
-            value={t('today.unloggedDays.backfill')}
+            icon="calendar-outline"
+            subtitle={t('today.unloggedDays.backfill')}
             onPress={() => navigation.replace('Backfill', { dayKey })}
           />
         ))}
