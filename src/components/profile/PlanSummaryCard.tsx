@@ -6,8 +6,8 @@ import { SPACING_SCALE } from '../../constants/layout';
 import { findRunningPause } from '../../domain/planPause';
 import { getActivePlan } from '../../domain/quota';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useQuotaHistory } from '../../hooks/useQuotaHistory';
-import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { ActionButton } from '../common/ActionButton';
 import { AppLogo } from '../common/AppLogo';
 import { AppText } from '../common/AppText';
@@ -16,16 +16,14 @@ import { MetricRow } from '../common/MetricRow';
 import { StatusPill } from '../common/StatusPill';
 import { SurfaceCard } from '../common/SurfaceCard';
 
-/** The window width, in points at font scale 1, below which the logo displaces the button. */
-const MIN_LOGO_WINDOW_WIDTH = 350;
-
 export function PlanSummaryCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndMonth, formatDecimal } = useFormatters();
   const { history, todayKey } = useQuotaHistory();
   const plan = getActivePlan(history.plans, todayKey);
-  const hasLogo = useScaledWidth() >= MIN_LOGO_WINDOW_WIDTH;
+  // In a narrow window, the logo would push the button to its own line.
+  const hasLogo = !useIsNarrowWindow();
   return (
     <SurfaceCard>
       <View style={styles.header}>
