@@ -37,10 +37,9 @@ export function BaselineFormScreen({ navigation }: RootScreenProps<'BaselineForm
     onSubmit: async ({ value }) => {
       const { baselinePerDay } = baselineEditSchema.parse(value);
       await saveBaseline(store, value);
+      showToast(store, 'common.saved');
       closeScreen();
-      if (baselinePerDay === latestPeriod.baselinePerDay) {
-        showToast(store, 'common.saved');
-      } else {
+      if (baselinePerDay !== latestPeriod.baselinePerDay) {
         navigation.navigate('ReplanOffer', { baselinePerDay });
       }
     },

@@ -49,6 +49,17 @@ describe('after an onboarding with the clock ahead', () => {
     });
   });
 
+  test('saving a baseline removes the Undo that would revert it', async () => {
+    await openProfile({ profile: { startDate: '2031-01-27' } }, /^Before Calando/);
+    await pressButton('Yes, apply them today');
+    await enterNumber('How many did you smoke a day?', 25);
+
+    await pressButton('Save');
+    await pressButton('Keep my plan');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
   test('Undo shows the date question again', async () => {
     await openProfile({ profile: { startDate: '2031-01-27' } }, /^Before Calando/);
     await pressButton('Yes, apply them today');
