@@ -50,17 +50,22 @@ export function appendPlan(
 }
 
 /**
- * Makes the latest plan and savings period start on `todayKey` if they start later, and drops every
- * other later row. Only the user knows that `todayKey` is right, so this needs their confirmation.
+ * Makes the latest plan, its latest pause and the latest savings period start on `todayKey` if they
+ * start later, and drops every other later row. Only the user knows that `todayKey` is right, so
+ * this needs their confirmation.
  */
 export function moveLaterChanges(history: PlanHistory, todayKey: DayKey): PlanHistory {
   const { plans, pauses, savingsPeriods } = history;
   const laterPlan = plans.filter(({ startDate }) => startDate > todayKey).at(-1);
+  const laterPause = pauses
+    .filter(({ startDay }) => (laterPlan ? startDay >= laterPlan.startDate : startDay > todayKey))
+    .at(-1);
   const latestPeriod = getLatestSavingsPeriod(savingsPeriods);
   return {
-    ...(laterPlan
-      ? appendPlan(history, { ...laterPlan, startDate: todayKey })
-      : { plans, pauses: pauses.filter(({ startDay }) => startDay <= todayKey) }),
+    ...(laterPlan ? appendPlan(history, { ...laterPlan, startDate: todayKey }) : { plans, pauses }),
+    ...(laterPause && {
+      pauses: [...truncatePauses(pauses, todayKey), { ...laterPause, startDay: todayKey }],
+    }),
     savingsPeriods:
       latestPeriod.startDay > todayKey
         ? appendPeriod(savingsPeriods, { ...latestPeriod, startDay: todayKey })

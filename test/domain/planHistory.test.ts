@@ -60,10 +60,21 @@ describe('moveLaterChanges', () => {
     });
   });
 
-  test('drops a later pause and keeps the running one', () => {
+  test('starts a later pause today and keeps the past of the running one', () => {
     const { pauses } = moveLaterChanges({ ...history, pauses: LATER_PAUSES }, todayKey);
 
-    expect(pauses).toEqual([runningPause]);
+    expect(pauses).toEqual([
+      { startDay: '2026-03-08', dayCount: 2 },
+      { startDay: '2026-03-10', dayCount: 3 },
+    ]);
+  });
+
+  test('moves the pause of the latest plan with that plan', () => {
+    const pauses = [{ startDay: '2031-02-01', dayCount: 7 }];
+
+    expect(moveLaterChanges({ ...history, plans: LATER_PLANS, pauses }, todayKey).pauses).toEqual([
+      { startDay: '2026-03-10', dayCount: 7 },
+    ]);
   });
 
   test('moves an onboarding made with the clock ahead to today', () => {
