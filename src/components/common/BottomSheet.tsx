@@ -20,6 +20,7 @@ import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { AppText } from './AppText';
 import { FocusedHeading } from './FocusedHeading';
 import { FooterEdge } from './FooterEdge';
+import { UndoToastSlot } from './UndoToastSlot';
 
 const DISMISS_DISTANCE = 80;
 /** A flick counts as the distance that it would cover in this time. */
@@ -95,6 +96,7 @@ export function BottomSheet({ title, subtitle, footer, children }: BottomSheetPr
         onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : closeSheet())}
         style={[styles.backdrop, { minHeight: insets.top + MIN_TARGET_SIZE }]}
       />
+      <UndoToastSlot edge="top" inset={insets.top} />
     </KeyboardAvoidingView>
   );
 }

@@ -57,7 +57,7 @@ export function ScreenFrame(props: ScreenFrameProps) {
             children
           )}
           {hasTabBar && <TabScrollReset scrollRef={scrollRef} />}
-          <UndoToastSlot bottomInset={contentInset} />
+          <UndoToastSlot edge="bottom" inset={contentInset} />
         </View>
         {footer && (hasOverflow || !isScrollable) && <FooterEdge />}
         {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}

@@ -13,7 +13,7 @@ import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
 import { TextLink } from './TextLink';
 
-interface ToastCardProps {
+export interface ToastCardProps {
   toast: Toast;
   /** The edge of the parent that the toast floats at, and slides in from. */
   edge: 'top' | 'bottom';

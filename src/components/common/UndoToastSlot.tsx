@@ -1,17 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAppState } from '../../hooks/useAppStore';
 import type { Toast } from '../../store/createAppStore';
 import { UNDO_TIMEOUT_MS } from '../../store/toastActions';
-import { ToastCard } from './ToastCard';
+import { ToastCard, type ToastCardProps } from './ToastCard';
 
 export function isLongUndoToast({ timeoutMs }: Toast): boolean {
   return timeoutMs === UNDO_TIMEOUT_MS;
 }
 
+/** A separate component, so that a slot needs a navigator only while it has a toast. */
+function FocusedToastCard(props: ToastCardProps) {
+  return useIsFocused() && <ToastCard {...props} />;
+}
+
 /**
- * Draws a long Undo toast at the bottom of a screen's content. It stays during other input,
- * so it must not cover the header, the figures under it or the footer.
+ * Draws a long Undo toast while its route has the focus. The toast stays during other input, so
+ * each layout puts the slot where it covers neither the header nor the footer.
  */
-export function UndoToastSlot({ bottomInset }: { bottomInset: number }) {
+export function UndoToastSlot(position: Omit<ToastCardProps, 'toast'>) {
   const toast = useAppState(({ toast }) => (toast && isLongUndoToast(toast) ? toast : null));
-  return toast && <ToastCard toast={toast} edge="bottom" inset={bottomInset} />;
+  return toast && <FocusedToastCard toast={toast} {...position} />;
 }
