@@ -57,8 +57,9 @@ export function useExternalNavigation(navigation: NavigationContainerRef<RootRou
     openLink(Linking.getLinkingURL());
     const linkSubscription = Linking.addEventListener('url', ({ url }) => openLink(url));
     const unsubscribeFromTaps = scheduler.subscribeToTaps((family) => {
-      // Leaving the craving screen would discard its timer.
-      if (navigation.getCurrentRoute()?.name !== 'Craving') {
+      const route = navigation.getCurrentRoute();
+      // Leaving the craving screen would discard a craving that has no outcome yet.
+      if (route?.name !== 'Craving' || route.params?.hasResisted) {
         openDestination(TAP_DESTINATIONS[family]);
       }
     });

@@ -160,6 +160,18 @@ describe('a tap on a notification', () => {
     expect(screen.getByRole('timer')).toBeOnTheScreen();
   });
 
+  test('closes the acknowledgement of a saved craving', async () => {
+    const { scheduler } = await renderApp();
+    await pressButton('I want to smoke');
+    await pressButton('Skip');
+    await pressButton('I held on');
+
+    act(() => scheduler.simulateTap('feedback'));
+    await advanceTime(0);
+
+    expect(getTab('Tracking')).toBeSelected();
+  });
+
   test('opens its screen from a cold start and hides the splash screen', async () => {
     const services = await createTestServices();
     services.scheduler.simulateTap('feedback');
