@@ -34,8 +34,14 @@ export function useExternalNavigation(navigation: NavigationContainerRef<RootRou
   useEffect(() => {
     const { scheduler, device } = store.services;
 
+    /** True for a craving without an outcome, which leaving its screen would discard. */
+    function isCravingRunning(): boolean {
+      const route = navigation.getCurrentRoute();
+      return route?.name === 'Craving' && !route.params?.hasResisted;
+    }
+
     function openDestination(destination: Destination | undefined): void {
-      if (!destination || store.getState().profile === null) {
+      if (!destination || store.getState().profile === null || isCravingRunning()) {
         return;
       }
       if (destination === 'Craving') {
@@ -56,13 +62,9 @@ export function useExternalNavigation(navigation: NavigationContainerRef<RootRou
 
     openLink(Linking.getLinkingURL());
     const linkSubscription = Linking.addEventListener('url', ({ url }) => openLink(url));
-    const unsubscribeFromTaps = scheduler.subscribeToTaps((family) => {
-      const route = navigation.getCurrentRoute();
-      // Leaving the craving screen would discard a craving that has no outcome yet.
-      if (route?.name !== 'Craving' || route.params?.hasResisted) {
-        openDestination(TAP_DESTINATIONS[family]);
-      }
-    });
+    const unsubscribeFromTaps = scheduler.subscribeToTaps((family) =>
+      openDestination(TAP_DESTINATIONS[family]),
+    );
     return () => {
       linkSubscription.remove();
       unsubscribeFromTaps();

@@ -115,6 +115,15 @@ describe('a link', () => {
     expect(screen.getByLabelText('Type a number: Target')).toHaveDisplayValue('3');
   });
 
+  test('calando://today does not close a running craving timer', async () => {
+    await renderApp();
+    await pressButton('I want to smoke');
+
+    await openLink('calando://today');
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+
   test('an unknown path changes nothing', async () => {
     await renderApp();
     await openTab('Profile');
