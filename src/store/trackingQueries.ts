@@ -45,15 +45,14 @@ export interface DayDetail {
 export async function loadTrackingOverviews(
   database: SqlDatabase,
   context: SummaryContext,
-  rangeDayCounts: readonly RangeDayCount[] = RANGE_DAY_COUNTS,
 ): Promise<TrackingOverview[]> {
   const getRange = (dayCount: number) => getTrailingRange(context.todayKey, dayCount);
-  const longestRange = getRange(Math.max(...rangeDayCounts));
+  const longestRange = getRange(Math.max(...RANGE_DAY_COUNTS));
   const [firstEntryDay, dayCounts, ranges] = await Promise.all([
     selectFirstEntryDay(database),
     selectDayCounts(database, longestRange),
     Promise.all(
-      rangeDayCounts.map(async (rangeDayCount) => ({
+      RANGE_DAY_COUNTS.map(async (rangeDayCount) => ({
         rangeDayCount,
         triggerCounts: await selectTriggerCounts(database, getRange(rangeDayCount)),
       })),

@@ -19,10 +19,10 @@ async function createSimulation(): Promise<Simulation> {
 }
 
 async function expectAgreement({ services, store, model }: Simulation): Promise<void> {
-  const [overview] = await services.repository.runQuery((database) =>
-    loadTrackingOverviews(database, store.getState(), [90]),
+  const overviews = await services.repository.runQuery((database) =>
+    loadTrackingOverviews(database, store.getState()),
   );
-  const { days } = overview!;
+  const { days } = overviews.at(-1)!;
   const { cigarettes } = await services.readEntries();
   const expectedRows = model.cigarettes.map((item) => `${item.id} ${model.getCigaretteDay(item)}`);
 
