@@ -5,6 +5,8 @@ import type { QuotaHistory } from './quota';
 import { getLatestSavingsPeriod } from './savings';
 import { appendPeriod } from './savingsForms';
 
+export type ChangeSubject = 'plan' | 'savings';
+
 /**
  * True when a plan or a pause starts after `todayKey`: the clock is behind, or it was ahead when
  * they were saved. A change that starts on `todayKey` would have to overwrite them.
@@ -16,12 +18,15 @@ export function isBeforeLatestChange({ plans, pauses }: QuotaHistory, todayKey: 
   );
 }
 
-/** Like `isBeforeLatestChange`, with the savings periods too. */
-export function hasLaterChanges(history: PlanHistory, todayKey: DayKey): boolean {
-  return (
-    isBeforeLatestChange(history, todayKey) ||
-    history.savingsPeriods.some(({ startDay }) => startDay > todayKey)
-  );
+/** True when the form of `subject` would refuse a change that starts on `todayKey`. */
+export function hasLaterChanges(
+  history: PlanHistory,
+  todayKey: DayKey,
+  subject: ChangeSubject,
+): boolean {
+  return subject === 'plan'
+    ? isBeforeLatestChange(history, todayKey)
+    : getLatestSavingsPeriod(history.savingsPeriods).startDay > todayKey;
 }
 
 /** The paused days before `endDay`, which keeps every quota up to that day. */

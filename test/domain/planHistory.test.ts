@@ -25,12 +25,15 @@ test.each([
 });
 
 test.each([
-  ['no later row', {}, false],
-  ['a later plan', { plans: LATER_PLANS }, true],
-  ['a later pause', { pauses: LATER_PAUSES }, true],
-  ['a later savings period', { savingsPeriods: LATER_PERIODS }, true],
-])('hasLaterChanges with %s', (_, rows, expected) => {
-  expect(hasLaterChanges({ ...history, ...rows }, todayKey)).toBe(expected);
+  ['no later row', {}, []],
+  ['a later plan', { plans: LATER_PLANS }, ['plan']],
+  ['a later pause', { pauses: LATER_PAUSES }, ['plan']],
+  ['a later savings period', { savingsPeriods: LATER_PERIODS }, ['savings']],
+])('hasLaterChanges with %s', (_, rows, expectedSubjects) => {
+  const subjects = (['plan', 'savings'] as const).filter((subject) =>
+    hasLaterChanges({ ...history, ...rows }, todayKey, subject),
+  );
+  expect(subjects).toEqual(expectedSubjects);
 });
 
 describe('moveLaterChanges', () => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { hasLaterChanges } from '../../domain/planHistory';
+import { hasLaterChanges, type ChangeSubject } from '../../domain/planHistory';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUndoToast } from '../../hooks/useUndoToast';
@@ -10,13 +10,13 @@ import { StatusPill } from '../common/StatusPill';
 import { SurfaceCard } from '../common/SurfaceCard';
 
 /** Explains why an edit from today is refused, and lets the user confirm the date instead. */
-export function LaterChangesNotice() {
+export function LaterChangesNotice({ subject }: { subject: ChangeSubject }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const showUndoToast = useUndoToast();
   const { formatFullDate } = useFormatters();
   const todayKey = useAppState((state) => state.todayKey);
-  const isVisible = useAppState((state) => hasLaterChanges(state, state.todayKey));
+  const isVisible = useAppState((state) => hasLaterChanges(state, state.todayKey, subject));
   if (!isVisible) {
     return null;
   }

@@ -75,7 +75,7 @@ export const profile = {
   },
   laterChanges: {
     question: 'Is today really {{date}}?',
-    hint: 'If so, the changes that are dated later can apply from today. Your entries stay as they are.',
+    hint: 'If so, your latest plan and prices apply from today, in place of all those dated later. Your entries stay as they are.',
     confirm: 'Yes, apply them today',
     done: 'Your changes now apply from today',
   },

@@ -78,7 +78,7 @@ export const profile: typeof english = {
   },
   laterChanges: {
     question: 'Sommes-nous bien le {{date}} ?',
-    hint: 'Si oui, les modifications datées de plus tard peuvent s’appliquer dès aujourd’hui. Ce que vous avez noté reste intact.',
+    hint: 'Si oui, votre dernier programme et vos derniers prix s’appliquent dès aujourd’hui, à la place de tous ceux datés de plus tard. Ce que vous avez noté reste intact.',
     confirm: 'Oui, les appliquer',
     done: 'Vos modifications s’appliquent dès aujourd’hui',
   },

@@ -52,7 +52,7 @@ export function BaselineFormScreen({ navigation }: RootScreenProps<'BaselineForm
       header={<ScreenHeader title={t('profile.baseline.title')} />}
       footer={<ActionButton label={t('common.save')} onPress={() => form.handleSubmit()} />}
     >
-      <LaterChangesNotice />
+      <LaterChangesNotice subject="savings" />
       <SurfaceCard>
         <form.AppField name="baselinePerDay">
           {(field) => (

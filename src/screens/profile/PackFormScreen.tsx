@@ -52,7 +52,7 @@ export function PackFormScreen() {
       header={<ScreenHeader title={t('profile.pack.title')} />}
       footer={<ActionButton label={t('common.save')} onPress={() => form.handleSubmit()} />}
     >
-      <LaterChangesNotice />
+      <LaterChangesNotice subject="savings" />
       <NoteText text={t('profile.pack.relabelNote')} />
       <PackFields form={form} fields={PACK_FIELD_NAMES} />
       <form.AppField name="scope">

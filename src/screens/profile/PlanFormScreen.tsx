@@ -54,7 +54,7 @@ export function PlanFormScreen({ route }: RootScreenProps<'PlanForm'>) {
       header={<ScreenHeader title={t('profile.plan.title')} />}
       footer={<ActionButton label={t(submitKey)} onPress={() => form.handleSubmit()} />}
     >
-      <LaterChangesNotice />
+      <LaterChangesNotice subject="plan" />
       <SurfaceCard>
         <form.AppField name="baselinePerDay">
           {(field) => (
