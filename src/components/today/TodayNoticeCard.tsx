@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING_SCALE } from '../../constants/layout';
@@ -16,36 +17,52 @@ import { ListRow } from '../common/ListRow';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { TextLink } from '../common/TextLink';
 
-function NoticeButton(props: { label: string; onPress: ActionHandler }) {
-  return <ActionButton {...props} variant="secondary" isCompact style={styles.button} />;
+interface OfferCardProps extends ComponentProps<typeof IconParagraph> {
+  choices: { label: string; onPress: ActionHandler }[];
+  children?: ReactNode;
+}
+
+function OfferCard({ choices, children, ...paragraphProps }: OfferCardProps) {
+  return (
+    <SurfaceCard>
+      <IconParagraph {...paragraphProps} />
+      <ButtonRow>
+        {choices.map((choice) => (
+          <ActionButton
+            key={choice.label}
+            {...choice}
+            variant="secondary"
+            isCompact
+            style={styles.button}
+          />
+        ))}
+      </ButtonRow>
+      {children}
+    </SurfaceCard>
+  );
 }
 
 function PlanEndedCard({ quota }: { quota: number }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const navigation = useNavigation();
+
+  async function keepTarget(): Promise<void> {
+    await keepPlanTarget(store);
+    showToast(store, 'common.saved');
+  }
+
   return (
-    <SurfaceCard>
-      <IconParagraph
-        icon="flag-outline"
-        tone="success"
-        title={t('today.planEnded.title')}
-        body={t('today.planEnded.body', { count: quota })}
-      />
-      <ButtonRow>
-        <NoticeButton
-          label={t('today.planEnded.keepTarget')}
-          onPress={async () => {
-            await keepPlanTarget(store);
-            showToast(store, 'common.saved');
-          }}
-        />
-        <NoticeButton
-          label={t('today.planEnded.newPlan')}
-          onPress={() => navigation.navigate('PlanForm')}
-        />
-      </ButtonRow>
-    </SurfaceCard>
+    <OfferCard
+      icon="flag-outline"
+      tone="success"
+      title={t('today.planEnded.title')}
+      body={t('today.planEnded.body', { count: quota })}
+      choices={[
+        { label: t('today.planEnded.keepTarget'), onPress: keepTarget },
+        { label: t('today.planEnded.newPlan'), onPress: () => navigation.navigate('PlanForm') },
+      ]}
+    />
   );
 }
 
@@ -53,38 +70,38 @@ function SlowerPaceCard() {
   const { t } = useTranslation();
   const store = useAppStore();
   const navigation = useNavigation();
+
+  async function pausePlan(): Promise<void> {
+    await acceptPauseOffer(store);
+    showToast(store, 'today.slowerPace.paused');
+  }
+
+  async function dismissOffer(): Promise<void> {
+    await dismissPaceOffer(store);
+    store.services.device.announceText(t('common.done'));
+  }
+
+  async function openPlanForm(): Promise<void> {
+    await dismissPaceOffer(store);
+    navigation.navigate('PlanForm');
+  }
+
   return (
-    <SurfaceCard>
-      <IconParagraph
-        icon="leaf-outline"
-        title={t('today.slowerPace.title')}
-        body={t('today.slowerPace.body')}
-      />
-      <ButtonRow>
-        <NoticeButton
-          label={t('today.slowerPace.pause')}
-          onPress={async () => {
-            await acceptPauseOffer(store);
-            showToast(store, 'today.slowerPace.paused');
-          }}
-        />
-        <NoticeButton
-          label={t('today.slowerPace.replan')}
-          onPress={async () => {
-            await dismissPaceOffer(store);
-            navigation.navigate('PlanForm');
-          }}
-        />
-      </ButtonRow>
+    <OfferCard
+      icon="leaf-outline"
+      title={t('today.slowerPace.title')}
+      body={t('today.slowerPace.body')}
+      choices={[
+        { label: t('today.slowerPace.pause'), onPress: pausePlan },
+        { label: t('today.slowerPace.replan'), onPress: openPlanForm },
+      ]}
+    >
       <TextLink
         label={t('today.slowerPace.dismiss')}
         color="textSecondary"
-        onPress={async () => {
-          await dismissPaceOffer(store);
-          store.services.device.announceText(t('common.done'));
-        }}
+        onPress={dismissOffer}
       />
-    </SurfaceCard>
+    </OfferCard>
   );
 }
 
