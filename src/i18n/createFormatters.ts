@@ -41,6 +41,11 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Intl writes neither the ordinal of the first day nor a no-break space before the month. */
+function applyFrenchDateTypography(text: string): string {
+  return text.replace(/\b(\d{1,2})\s/, (_, day: string) => `${day === '1' ? '1er' : day}\u00a0`);
+}
+
 export function createFormatters(options: FormatterOptions) {
   const { language, locale, currency, timeZone, todayKey } = options;
   const appLanguageTag = locale.regionCode ? `${language}-${locale.regionCode}` : language;
@@ -55,8 +60,7 @@ export function createFormatters(options: FormatterOptions) {
 
   function formatDay(dayKey: DayKey, format: Intl.DateTimeFormatOptions): string {
     const text = formatUtc(getUtcMidnight(dayKey), format);
-    // French writes the first day of a month as an ordinal, which Intl does not.
-    return language === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
+    return language === 'fr' ? applyFrenchDateTypography(text) : text;
   }
 
   const getYearFormat = (dayKey: DayKey): Intl.DateTimeFormatOptions =>

@@ -24,7 +24,15 @@ test('a date of another year includes the year', () => {
 });
 
 test('French writes the first of a month as an ordinal', () => {
-  expect(createTestFormatters('fr', 'fr-FR').formatLongDay('2026-03-01')).toBe('Dimanche 1er mars');
+  expect(createTestFormatters('fr', 'fr-FR').formatLongDay('2026-03-01')).toBe(
+    'Dimanche 1er\u00a0mars',
+  );
+});
+
+test('French keeps a day and its month on one line', () => {
+  expect(createTestFormatters('fr', 'fr-FR').formatFullDate('2026-03-21')).toBe(
+    '21\u00a0mars 2026',
+  );
 });
 
 test.each([
