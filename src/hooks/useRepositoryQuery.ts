@@ -18,8 +18,8 @@ export interface QueryOptions {
 }
 
 /**
- * Runs `query`, and again after each write: at once on the top screen of the stack and on the
- * selected tab, even under a sheet, and else when the screen comes back. `query` must be memoized.
+ * Runs `query`, and again after each write: at once, even under another route, except on a tab that
+ * is not selected, which waits for its next visit. `query` must be memoized.
  * It should return everything that the screen shows, because `data` lags when its parameters change.
  */
 export function useRepositoryQuery<Data>(
@@ -42,7 +42,8 @@ export function useRepositoryQuery<Data>(
 
     function isScreenActive(): boolean {
       const state = navigation.getState();
-      return isDeferred ? navigation.isFocused() : state?.routes[state.index]?.key === routeKey;
+      const isHiddenTab = state?.type === 'tab' && state.routes[state.index]?.key !== routeKey;
+      return isDeferred ? navigation.isFocused() : !isHiddenTab;
     }
 
     async function runQuery(dataVersion: number): Promise<void> {
