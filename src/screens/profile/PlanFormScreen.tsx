@@ -2,6 +2,7 @@ import { useSelector } from '@tanstack/react-form';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/common/ActionButton';
+import { DeferredContent } from '../../components/common/DeferredContent';
 import { Divider } from '../../components/common/Divider';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -83,7 +84,9 @@ export function PlanFormScreen({ route }: RootScreenProps<'PlanForm'>) {
         </form.AppField>
       </SurfaceCard>
       <PlanPreview values={values} />
-      <PauseCard />
+      <DeferredContent>
+        <PauseCard />
+      </DeferredContent>
     </ScreenFrame>
   );
 }

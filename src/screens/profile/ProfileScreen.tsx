@@ -13,9 +13,9 @@ export function ProfileScreen() {
     <ScreenFrame>
       <TabHeader title={t('common.tabs.profile')} />
       <PlanSummaryCard />
+      <SmokingSection />
+      <PreferencesSection />
       <DeferredContent>
-        <SmokingSection />
-        <PreferencesSection />
         <DataSection />
       </DeferredContent>
     </ScreenFrame>
