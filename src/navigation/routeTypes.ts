@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { Backfill } from '../domain/backfill';
 import type { DayEntry } from '../domain/dayEntries';
+import type { Milestone } from '../domain/milestones';
 import type { DayKey, Reason } from '../domain/model';
 
 export type TabRouteParams = Record<'Today' | 'Tracking' | 'Insights' | 'Profile', undefined>;
@@ -22,7 +23,7 @@ export type RootRouteParams = {
   Backfill: { dayKey: DayKey; triggerIds?: string[] } | undefined;
   BackfillConfirmation: { backfill: Backfill; loggedCount: number };
 
-  Milestones: undefined;
+  Milestones: { milestones: Milestone[] };
   CopingPlans: undefined;
   CopingPlanForm: { triggerId: string };
   Reasons: undefined;

@@ -24,7 +24,7 @@ export function FeaturedMilestones({ milestones }: { milestones: Milestone[] }) 
         <TextLink
           label={t('insights.milestones.showAll')}
           accessibilityLabel={t('insights.milestones.showAllLabel')}
-          onPress={() => navigation.navigate('Milestones')}
+          onPress={() => navigation.navigate('Milestones', { milestones })}
         />
       </View>
       {isNarrow ? (

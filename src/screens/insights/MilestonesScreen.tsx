@@ -2,7 +2,6 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconParagraph } from '../../components/common/IconParagraph';
 import { ListCard } from '../../components/common/ListCard';
-import { QueryFallback } from '../../components/common/QueryFallback';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionTitle } from '../../components/common/SectionTitle';
@@ -10,6 +9,7 @@ import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { MilestoneItem } from '../../components/insights/MilestoneItem';
 import { MILESTONE_METRICS, type Milestone } from '../../domain/milestones';
 import { useStateQuery } from '../../hooks/useStateQuery';
+import type { RootScreenProps } from '../../navigation/routeTypes';
 import { loadMilestones } from '../../store/insightsQueries';
 
 function MilestoneSections({ milestones }: { milestones: Milestone[] }) {
@@ -43,12 +43,13 @@ function MilestoneSections({ milestones }: { milestones: Milestone[] }) {
   );
 }
 
-export function MilestonesScreen() {
+/** Shows the milestones of Insights at once, because their query reads the whole history. */
+export function MilestonesScreen({ route }: RootScreenProps<'Milestones'>) {
   const { t } = useTranslation();
-  const query = useStateQuery(loadMilestones);
+  const { data } = useStateQuery(loadMilestones, { isDeferred: true });
   return (
     <ScreenFrame header={<ScreenHeader title={t('insights.milestones.title')} />}>
-      {query.data ? <MilestoneSections milestones={query.data} /> : <QueryFallback query={query} />}
+      <MilestoneSections milestones={data ?? route.params.milestones} />
     </ScreenFrame>
   );
 }
