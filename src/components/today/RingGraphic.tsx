@@ -17,6 +17,7 @@ const RING_PATH = `M${CENTER} ${CENTER - RADIUS}
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
+/** It stays mounted while empty, because mounting an animated path would slow a +1. */
 function RingArc({ fraction, stroke }: { fraction: number; stroke: string }) {
   const animatedFraction = useAnimatedNumber(fraction, 500);
   const animatedProps = useAnimatedProps(() => ({
@@ -26,7 +27,8 @@ function RingArc({ fraction, stroke }: { fraction: number; stroke: string }) {
     <AnimatedPath
       d={RING_PATH}
       fill="none"
-      stroke={stroke}
+      // The round caps would draw an empty arc as a dot.
+      stroke={fraction > 0 ? stroke : 'none'}
       strokeWidth={STROKE_WIDTH}
       strokeLinecap="round"
       strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
@@ -70,8 +72,8 @@ export const RingGraphic = memo(function RingGraphic({
         stroke={isZeroQuotaMet(smokedCount, quota) ? colors.successSoft : colors.surfaceMuted}
         strokeWidth={STROKE_WIDTH}
       />
-      {withinFraction > 0 && <RingArc fraction={withinFraction} stroke="url(#quotaRing)" />}
-      {excessFraction > 0 && <RingArc fraction={excessFraction} stroke={colors.chartWarning} />}
+      <RingArc fraction={withinFraction} stroke="url(#quotaRing)" />
+      <RingArc fraction={excessFraction} stroke={colors.chartWarning} />
     </Svg>
   );
 });
