@@ -33,7 +33,7 @@ export interface TrackingOverview {
   triggerCounts: TriggerCounts;
 }
 
-export interface DayDetail {
+export interface DayOverview {
   day: DaySummary;
   entries: DayEntry[];
 }
@@ -88,11 +88,11 @@ export async function loadDayEntries(database: SqlDatabase, dayKey: DayKey): Pro
   return listDayEntries(dayKey, await selectEntries(database, getSingleDayRange(dayKey)));
 }
 
-export async function loadDayDetail(
+export async function loadDayOverview(
   database: SqlDatabase,
   context: SummaryContext,
   dayKey: DayKey,
-): Promise<DayDetail> {
+): Promise<DayOverview> {
   const [day, entries] = await Promise.all([
     loadDaySummary(database, context, dayKey),
     loadDayEntries(database, dayKey),

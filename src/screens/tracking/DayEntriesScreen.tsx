@@ -13,9 +13,9 @@ import { useAppState } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStateQuery } from '../../hooks/useStateQuery';
 import type { RootScreenProps } from '../../navigation/routeTypes';
-import { loadDayDetail, type DayDetail } from '../../store/trackingQueries';
+import { loadDayOverview, type DayOverview } from '../../store/trackingQueries';
 
-function DayContent({ day, entries }: DayDetail) {
+function DayContent({ day, entries }: DayOverview) {
   const { t } = useTranslation();
   if (entries.length > 0) {
     return (
@@ -50,7 +50,7 @@ export function DayEntriesScreen({ navigation, route }: RootScreenProps<'DayEntr
   const { dayKey } = route.params;
   const canBackfill = useAppState((state) => canBackfillDay(dayKey, state));
   const query = useStateQuery(
-    useCallback((database, state) => loadDayDetail(database, state, dayKey), [dayKey]),
+    useCallback((database, state) => loadDayOverview(database, state, dayKey), [dayKey]),
   );
   const entries = query.data?.entries ?? [];
   const hasEntries = entries.length > 0;
